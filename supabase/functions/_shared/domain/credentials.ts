@@ -1,0 +1,46 @@
+import { z } from 'zod/v3';
+import { parsedBy } from './parsed.ts';
+import { parsePhone } from './phone.ts';
+import { visibleText } from './typedText.ts';
+
+export const SHORTEST_PASSWORD = 8;
+// Auth hashes passwords with bcrypt, which reads no further than this.
+const MOST_PASSWORD_BYTES = 72;
+const LONGEST_NAME = 100;
+const LONGEST_EMAIL = 254;
+
+export const emailSchema = z
+  .string()
+  .transform((text) => visibleText(text).toLowerCase())
+  .pipe(
+    z
+      .string()
+      .min(1, 'Enter your email.')
+      .max(LONGEST_EMAIL, `An email has at most ${LONGEST_EMAIL} characters.`)
+      .email('Enter an email like name@example.com.'),
+  );
+
+/** Passwords are never trimmed: a space at either end is part of one. */
+export const currentPasswordSchema = z.string().min(1, 'Enter your password.');
+
+export const newPasswordSchema = z
+  .string()
+  .min(SHORTEST_PASSWORD, `Use at least ${SHORTEST_PASSWORD} characters.`)
+  .refine(
+    (password) => new TextEncoder().encode(password).length <= MOST_PASSWORD_BYTES,
+    `This password is too long. Use at most ${MOST_PASSWORD_BYTES} plain characters.`,
+  );
+
+export const signUpSchema = z.object({
+  fullName: z
+    .string()
+    .transform((name) => name.normalize('NFC').replace(/\s+/g, ' ').trim())
+    .pipe(z.string().min(1, 'Enter your full name.').max(LONGEST_NAME, `Use at most ${LONGEST_NAME} characters.`)),
+  email: emailSchema,
+  phone: parsedBy(parsePhone),
+  password: newPasswordSchema,
+});
+export type SignUpDetails = z.infer<typeof signUpSchema>;
+
+export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+export type SignInDetails = z.infer<typeof signInSchema>;

@@ -1,0 +1,20 @@
+import { z } from 'zod/v3';
+import { accept, refuse, type Parsed } from './parsed.ts';
+
+export const PIN_LENGTH = 4;
+
+/** The bcrypt digest, at cost 4, that travels in place of the PIN. */
+export const pinDigestSchema = z.string().regex(/^\$2b\$04\$[./A-Za-z0-9]{53}$/, 'Enter your PIN again.');
+
+export const setPinRequestSchema = z.object({ pinDigest: pinDigestSchema });
+export type SetPinRequest = z.infer<typeof setPinRequestSchema>;
+
+/** Refuses the PINs that a thief tries first. */
+export function parseNewPin(pin: string): Parsed<string> {
+  if (pin.length !== PIN_LENGTH || /\D/.test(pin)) return refuse(`A PIN has ${PIN_LENGTH} digits.`);
+  if (new Set(pin).size === 1) return refuse('Four equal digits are easy to guess. Choose another PIN.');
+  if ('01234567890'.includes(pin) || '09876543210'.includes(pin)) {
+    return refuse('Digits in a row are easy to guess. Choose another PIN.');
+  }
+  return accept(pin);
+}
