@@ -1,0 +1,20 @@
+import { createClient, type SupabaseClient } from '@supabase/supabase-js';
+import type { Database } from './domain/database.types.ts';
+import { answerOf, type DatabaseCall } from './domain/databaseReply.ts';
+import { setting } from './settings.ts';
+
+const DEADLINE_MS = 10_000;
+
+const secretKeys: { default: string } = JSON.parse(setting('SUPABASE_SECRET_KEYS'));
+
+export const serviceClient: SupabaseClient<Database> = createClient(setting('SUPABASE_URL'), secretKeys.default, {
+  auth: { persistSession: false, autoRefreshToken: false },
+  global: {
+    fetch: (url, options?: RequestInit) =>
+      fetch(url, { ...options, signal: options?.signal ?? AbortSignal.timeout(DEADLINE_MS) }),
+  },
+});
+
+export async function callDatabase<Answer = void>(...[name, args]: DatabaseCall): Promise<Answer> {
+  return answerOf<Answer>(await serviceClient.rpc(name, args));
+}
