@@ -4,7 +4,7 @@ import path from 'node:path';
 import { onExit } from 'signal-exit';
 import { z } from 'zod/v3';
 import { waitUntil } from '../waitUntil.ts';
-import { insistOnFreePort, isListening, portsOf } from './ports.ts';
+import { insistOnFreePort, isListening, portSettingOf, portsOf } from './ports.ts';
 import { copyProject, folderOf, type ProjectOptions } from './projectCopy.ts';
 import { runSupabase, type SupabaseCli } from './supabaseCli.ts';
 
@@ -34,7 +34,7 @@ export async function startLocalSupabase(
   const flags = ['--workdir', folderOf(options.name), ...cli.portFlags(port)];
   // Outlives a killed run, and so tells our own leftover from someone else's server.
   const ownerMark = path.join(folderOf(options.name), 'running');
-  if (!existsSync(ownerMark)) await insistOnFreePort(options.name, port);
+  if (!existsSync(ownerMark)) await insistOnFreePort(port, portSettingOf(options.name));
 
   async function runInTurn(commands: string[][]): Promise<void> {
     for (const command of commands) await runSupabase([...command, ...flags]);

@@ -23,12 +23,17 @@ export type StackPorts = Record<
   number
 >;
 
+export function portSettingOf(name: StackName): string {
+  return name === 'dev' ? 'SHIKENA_DEV_PORT' : 'SHIKENA_TEST_PORT';
+}
+
 /** Each stack has ten ports of its own, so that all of them can run side by side. */
 export function portsOf(name: StackName): StackPorts {
+  const chosen = process.env[portSettingOf(name)];
   const first =
     name === 'dev'
-      ? Number(process.env.SHIKENA_DEV_PORT || DEFAULT_DEV_PORT)
-      : Number(process.env.SHIKENA_TEST_PORT || DEFAULT_TEST_PORT) + TEST_STACKS.indexOf(name) * PORTS_PER_STACK;
+      ? Number(chosen || DEFAULT_DEV_PORT)
+      : Number(chosen || DEFAULT_TEST_PORT) + TEST_STACKS.indexOf(name) * PORTS_PER_STACK;
   return {
     api: first,
     database: first + 1,
@@ -53,8 +58,8 @@ export async function isListening(port: number): Promise<boolean> {
   }
 }
 
-export async function insistOnFreePort(name: StackName, port: number): Promise<void> {
-  if (!(await isListening(port))) return;
-  const portSetting = name === 'dev' ? 'SHIKENA_DEV_PORT' : 'SHIKENA_TEST_PORT';
-  throw new SetupProblem(`Port ${port} is in use. Stop what listens there, or set ${portSetting}.`);
+export async function insistOnFreePort(port: number, portSetting: string): Promise<void> {
+  if (await isListening(port)) {
+    throw new SetupProblem(`Port ${port} is in use. Stop what listens there, or set ${portSetting}.`);
+  }
 }

@@ -18,6 +18,11 @@ export function folderOf(name: StackName): string {
   return path.resolve('.local', `${name}-${portsOf(name).api}`);
 }
 
+/** What belongs with the database, and is wiped with it. */
+export function dataFolderOf(name: StackName): string {
+  return path.join(folderOf(name), 'data');
+}
+
 /** A stack runs from a copy of supabase/, so it never touches the developer's own files. */
 export async function copyProject(options: ProjectOptions): Promise<void> {
   const copy = path.join(folderOf(options.name), 'supabase');

@@ -5,8 +5,8 @@ import { startVendorFake } from '../../test/fakes/vendor/server.ts';
 import { waitUntil } from '../waitUntil.ts';
 import { announceStack, type StackAddresses } from './addresses.ts';
 import { startLocalSupabase } from './localSupabase.ts';
-import { insistOnFreePort, portsOf, type StackName } from './ports.ts';
-import { folderOf } from './projectCopy.ts';
+import { insistOnFreePort, portSettingOf, portsOf, type StackName } from './ports.ts';
+import { dataFolderOf } from './projectCopy.ts';
 import { runScheduled } from './runScheduled.ts';
 import { secretsIn } from './secrets.ts';
 import { findSupabaseCli } from './supabaseCli.ts';
@@ -39,12 +39,13 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   const cli = await findSupabaseCli();
   const ports = portsOf(options.name);
   // The fakes die with their run, so a listener here is a live run whose data must be left alone.
-  await insistOnFreePort(options.name, ports.vendor);
-  const dataFolder = path.join(folderOf(options.name), 'data');
+  await insistOnFreePort(ports.vendor, portSettingOf(options.name));
+  const isDev = options.name === 'dev';
+  const dataFolder = dataFolderOf(options.name);
   if (!options.keepData) await rm(dataFolder, { recursive: true, force: true });
   const secrets = await secretsIn(dataFolder);
   const recordsOf = (fake: string): string | undefined =>
-    options.keepData ? path.join(dataFolder, `${fake}.json`) : undefined;
+    isDev || options.keepData ? path.join(dataFolder, `${fake}.jsonl`) : undefined;
 
   const started: (() => Promise<void> | void)[] = [];
   async function stop(): Promise<void> {
@@ -64,7 +65,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     const settings = {
       ...secrets,
       ...seenFrom(cli.hostFromFunctions, { ...vendor.settings, ...gateway.settings }),
-      ...(options.name === 'dev' ? {} : TEST_DEADLINES),
+      ...(isDev ? {} : TEST_DEADLINES),
       ...options.functionSettings,
     };
     const functions = { settings, extraFolders: options.extraFunctions ?? [] };
