@@ -1,6 +1,10 @@
 import { runTool } from '../runTool.ts';
 
-// The app's Supabase client expects the global WebSocket of a phone, which Node 20 keeps behind this flag.
-const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --experimental-websocket`;
+// Jest hands these on to its workers.
+const NODE_FLAGS = [
+  // The app's Supabase client expects the global WebSocket of a phone, which Node 20 keeps behind a flag.
+  '--experimental-websocket',
+  '--import=./test/support/jest/freshConnections.js',
+];
 
-process.exitCode = await runTool('jest', process.argv.slice(2), { env: { NODE_OPTIONS } });
+process.exitCode = await runTool('node', [...NODE_FLAGS, 'node_modules/jest/bin/jest.js', ...process.argv.slice(2)]);
