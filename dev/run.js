@@ -11,6 +11,10 @@ if (!installed || installed.mtimeMs < statSync('package-lock.json').mtimeMs) {
 
 if (existsSync('.env')) process.loadEnvFile();
 
+// npm passes SIGTERM only to the shell between us, which dies without passing it on.
+const shell = process.ppid;
+setInterval(() => process.ppid !== shell && process.kill(process.pid, 'SIGTERM'), 200).unref();
+
 // The command sees its arguments as if Node had started it directly.
 process.argv.splice(1, 1);
 const { register } = await import('tsx/esm/api');

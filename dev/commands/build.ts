@@ -1,0 +1,10 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { insistOnServerSettings } from '../appSettings.ts';
+import { exportApp } from '../expo.ts';
+
+const { out } = parseArgs({ options: { out: { type: 'string', default: 'dist' } } }).values;
+
+insistOnServerSettings();
+await exportApp(['android', 'ios'], path.join(out, 'phone'));
+await exportApp(['web'], path.join(out, 'web'));
