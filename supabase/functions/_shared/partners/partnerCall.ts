@@ -12,13 +12,12 @@ export async function callPartner(connection: PartnerConnection, path: string, b
   const signal = AbortSignal.timeout(connection.timeoutMs);
   try {
     const response = await fetch(connection.url.replace(/\/$/, '') + path, {
-      method: body ? 'POST' : 'GET',
+      ...(body && postedOnce(body)),
       headers: {
         authorization: `Bearer ${connection.key}`,
         accept: 'application/json',
         'content-type': 'application/json',
       },
-      body: JSON.stringify(body),
       // Following a redirect would send the order a second time.
       redirect: 'manual',
       signal,
@@ -27,6 +26,11 @@ export async function callPartner(connection: PartnerConnection, path: string, b
   } catch {
     throw new PartnerFault(signal.aborted ? `No answer within ${connection.timeoutMs} ms.` : 'The connection failed.');
   }
+}
+
+/** After a reset connection, Deno silently sends a string body again. A stream can be read only once. */
+function postedOnce(body: object): RequestInit & { duplex: 'half' } {
+  return { method: 'POST', body: new Blob([JSON.stringify(body)]).stream(), duplex: 'half' };
 }
 
 /** The body of a 200 that keeps the contract. Anything else throws. */
