@@ -58,6 +58,9 @@ const dueDate = z.union([
   text.transform((written) => written.replace(/[T ][\d:.]+$/, '')).pipe(z.string().date()),
 ]);
 
+// Billing systems write "no date" as the first day of the year 1, 1900 or 1970.
+const EARLIEST_REAL_DAY = '2000-01-01';
+
 const { shape: known } = accountDetailsSchema;
 
 export const verifyReportSchema = z.discriminatedUnion('status', [
@@ -68,7 +71,7 @@ export const verifyReportSchema = z.discriminatedUnion('status', [
     accountStatus: detail(z.string().trim().toLowerCase().pipe(known.status)),
     bouquet: detail(text),
     productCode: detail(text),
-    dueDate: detail(dueDate),
+    dueDate: detail(dueDate.refine((day) => day >= EARLIEST_REAL_DAY)),
     renewalKobo: detail(known.renewalKobo),
     minimumKobo: detail(known.minimumKobo),
   }),
