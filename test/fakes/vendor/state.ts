@@ -22,8 +22,12 @@ export function openVendorState(stateFile?: string): VendorState {
   const decoders = openDecoders(shelf, stateFile);
   const orders = openOrderBook({
     stateFile,
-    scriptFor: (order) =>
-      state.orderScripts.get(order.recipient) ?? specialScript(order) ?? state.chaos?.nextScript(order.recipient) ?? {},
+    scriptFor(order) {
+      const special = specialScript(order);
+      const scripted = state.orderScripts.get(order.recipient);
+      if (special || scripted) return { ...special, ...scripted };
+      return state.chaos?.nextScript(order.recipient) ?? {};
+    },
     onDelivered(order) {
       if (order.category === 'tv') decoders.pay(order);
     },
