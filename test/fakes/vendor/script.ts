@@ -39,7 +39,7 @@ export type OrderScript = {
   /** What it becomes at re-query number `atRequery`, which is 1 unless given. */
   later?: TrueOutcome;
   atRequery?: number;
-  /** The answers to each order's re-queries, in turn. The last one repeats. */
+  /** The answers to each order's re-queries, in turn. The last one repeats. Deno asks again at once after a `reset`. */
   requeries?: Reply[];
 };
 
