@@ -4,11 +4,7 @@ import { isRefusalCode, Refused, type Refusal } from './refusal.ts';
 type Functions = Database['public']['Functions'];
 
 /** A database function's name, with the arguments that its SQL declares. */
-export type DatabaseCall = {
-  [Name in keyof Functions]: [Functions[Name]['Args']] extends [never]
-    ? [name: Name, args?: undefined]
-    : [name: Name, args: Functions[Name]['Args']];
-}[keyof Functions];
+export type DatabaseCall = { [Name in keyof Functions]: [name: Name, args: Functions[Name]['Args']] }[keyof Functions];
 
 type DatabaseReply = { data: unknown; error: { code?: string; message: string } | null };
 

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { koboWithin, type AmountRange } from './money.ts';
+import { KOBO_PER_NAIRA, koboWithin, type AmountRange } from './money.ts';
 import { accept, parsedBy, refuse, type Parsed } from './parsed.ts';
 import type { FundingReceipt } from './receipt.ts';
 import { ungrouped } from './typedText.ts';
@@ -25,3 +25,9 @@ export const transferAccountRequestSchema = z.object({ identity: identitySchema.
 export type TransferAccount =
   | { status: 'ready'; bankName: string; accountName: string; accountNumber: string }
   | { status: 'needs_identity' | 'issuing' | 'refused' };
+
+/** The least whole-naira funding that covers a shortfall, as far as one funding can. */
+export function fundingToCover(shortfallKobo: number): number {
+  const wholeNaira = Math.ceil(shortfallKobo / KOBO_PER_NAIRA) * KOBO_PER_NAIRA;
+  return Math.min(Math.max(wholeNaira, FUNDING_RANGE.minKobo), FUNDING_RANGE.maxKobo);
+}

@@ -26,3 +26,13 @@ export type HomeSummary = {
   recentNumbers: RecentNumber[];
   feesKobo: Record<Category, number>;
 };
+
+const TRANSACTIONS_SHOWN = 5;
+
+/** Home's list with one receipt added or brought up to date. Lists never carry exam PINs. */
+export function withLatest(transactions: Receipt[], latest: Receipt): Receipt[] {
+  const listed = latest.kind === 'order' ? { ...latest, pins: undefined } : latest;
+  return [listed, ...transactions.filter(({ id }) => id !== latest.id)]
+    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
+    .slice(0, TRANSACTIONS_SHOWN);
+}

@@ -50,3 +50,8 @@ export function koboWithin({ minKobo, maxKobo }: AmountRange): z.ZodNumber {
     .max(maxKobo, `The maximum is ${most}.`)
     .int(notAnAmount);
 }
+
+/** `4,500`, to fill in a field that already shows the ₦. */
+export function nairaAsTyped(kobo: number): string {
+  return formatNairaShort(kobo).replace('₦', '');
+}

@@ -1,5 +1,5 @@
 import type { Category } from './catalogue.ts';
-import type { Price } from './order.ts';
+import { totalOf, type Price } from './order.ts';
 
 export type LabelledToken = { label: string; token: string };
 export type ExamPin = { pin: string; serial?: string };
@@ -49,4 +49,9 @@ export type ReceiptReply<Kind extends Receipt = Receipt> = { receipt: Kind; bala
 
 export function isOpen(receipt: Receipt): boolean {
   return receipt.status === 'processing' || receipt.status === 'pending';
+}
+
+/** All that a transaction moved, or would have moved. */
+export function sumOf(receipt: Receipt): number {
+  return receipt.kind === 'order' ? totalOf(receipt) : receipt.amountKobo;
 }

@@ -73,3 +73,7 @@ export class Refused extends Error {
     this.refusal = { ...refusal, message };
   }
 }
+
+export function isRefusal(error: unknown, code: RefusalCode): boolean {
+  return error instanceof Refused && error.refusal.code === code;
+}

@@ -1,0 +1,33 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from './src/api/queryClient';
+import { missingSettings } from './src/api/settings';
+import { Toasts } from './src/components/Common/Toasts';
+import { useLaunch } from './src/hooks/useLaunch';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { MissingSettingsScreen } from './src/screens/MissingSettingsScreen';
+import { useChosenColours } from './src/theme/useChosenColours';
+import { ColoursContext } from './src/theme/useColours';
+
+void preventAutoHideAsync();
+
+export function App(): ReactNode {
+  const launched = useLaunch();
+  const colours = useChosenColours();
+  if (!launched) return null;
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        <ColoursContext value={colours}>
+          <StatusBar style={colours.scheme === 'dark' ? 'light' : 'dark'} />
+          {missingSettings.length > 0 ? <MissingSettingsScreen names={missingSettings} /> : <RootNavigator />}
+          <Toasts />
+        </ColoursContext>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'ng.shikena.app';
+const DEEP_EMERALD = '#064e3b';
+
+const config: ExpoConfig = {
+  name: 'Shikena',
+  slug: 'shikena',
+  scheme: 'shikena',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: DEEP_EMERALD,
+    },
+    // Libraries ask for these on behalf of features that we do not use.
+    blockedPermissions: [
+      'WRITE_CONTACTS',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'SCHEDULE_EXACT_ALARM',
+      'FOREGROUND_SERVICE',
+    ].map((permission) => `android.permission.${permission}`),
+  },
+  web: { favicon: './assets/favicon.png', output: 'single', lang: 'en-NG' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: DEEP_EMERALD }],
+  ],
+};
+
+export default config;

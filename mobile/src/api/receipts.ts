@@ -1,0 +1,50 @@
+import { withLatest } from '@shikena/domain/home';
+import type { Receipt, ReceiptReply } from '@shikena/domain/receipt';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { callDatabase } from './calls';
+import { amendHome, reloadHome } from './home';
+import { queryClient } from './queryClient';
+
+/** Lists that a new or settled transaction changes have keys that start with this. */
+export const ACTIVITY = 'activity';
+
+const AN_HOUR_MS = 60 * 60_000;
+
+queryClient.setQueryDefaults(['receipt'], { meta: { keptOffline: true } });
+
+/** Spreads a new or changed receipt, and the balance that came with it, to every screen. */
+export function takeReceipt({ receipt, balanceKobo }: { receipt: Receipt; balanceKobo?: number }): void {
+  primeReceipt(receipt);
+  amendHome((home) => ({
+    balanceKobo: balanceKobo ?? home.balanceKobo,
+    transactions: withLatest(home.transactions, receipt),
+  }));
+  void reloadHome();
+  void queryClient.invalidateQueries({ queryKey: [ACTIVITY] });
+}
+
+function isComplete(receipt: Receipt | undefined): boolean {
+  if (receipt?.status === 'refunded') return true;
+  const lacksPins = receipt?.kind === 'order' && receipt.category === 'exam' && !receipt.pins;
+  return receipt?.status === 'success' && !lacksPins;
+}
+
+export function receiptQuery(id: string): UseQueryOptions<Receipt> {
+  const queryKey = ['receipt', id];
+  return {
+    queryKey,
+    async queryFn(): Promise<Receipt> {
+      const reply = await callDatabase<ReceiptReply>('receipt', { p_id: id });
+      const known = queryClient.getQueryData<Receipt>(queryKey);
+      if (known && known.status !== reply.receipt.status) takeReceipt(reply);
+      return reply.receipt;
+    },
+    // All that changes on a complete receipt is the price of buying it again.
+    staleTime: ({ state }) => (isComplete(state.data) ? AN_HOUR_MS : 0),
+  };
+}
+
+/** Lets a listed receipt open at once and offline, as the list shows it. */
+export function primeReceipt(receipt: Receipt): void {
+  queryClient.setQueryData(['receipt', receipt.id], receipt);
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatNaira } from '@shikena/domain/money';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePreferences } from '../../stores/preferences';
+import { palette, radius, size, space, typeScale } from '../../theme/tokens';
+import { AppText } from '../Common/AppText';
+import { DeepCard } from '../Common/DeepCard';
+import { IconButton } from '../Common/IconButton';
+import { Row } from '../Common/Layout';
+import { Tappable } from '../Common/Tappable';
+
+type Props = { balanceKobo: number | undefined; canFund: boolean };
+
+export function BalanceCard({ balanceKobo, canFund }: Props): ReactNode {
+  const navigation = useNavigation();
+  const hidden = usePreferences((preferences) => preferences.balanceHidden);
+  return (
+    <DeepCard style={styles.card}>
+      <Row style={styles.caption}>
+        <AppText ink="onDeepMuted">Wallet balance</AppText>
+        <IconButton
+          icon={hidden ? Eye : EyeOff}
+          ink="onDeepMuted"
+          label={hidden ? 'Show balance' : 'Hide balance'}
+          onPress={() => usePreferences.setState({ balanceHidden: !hidden })}
+        />
+      </Row>
+      <Row spread wrap>
+        {balanceKobo === undefined ? (
+          <View accessible role="img" aria-label="Balance not known yet" style={styles.unknown} />
+        ) : (
+          <AppText variant="amount" ink="onDeep" figures maxFontSizeMultiplier={1.2}>
+            {hidden ? '₦ • • • •' : formatNaira(balanceKobo)}
+          </AppText>
+        )}
+        <Tappable disabled={!canFund} onPress={() => navigation.navigate('Fund')} style={styles.fund}>
+          <Plus color={palette.emerald[950]} size={size.icon} />
+          <AppText variant="strong" style={styles.fundText}>
+            Fund
+          </AppText>
+        </Tappable>
+      </Row>
+    </DeepCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.sm, paddingBottom: space.lg },
+  caption: { gap: 0 },
+  unknown: {
+    width: 150,
+    height: typeScale.amount.fontSize,
+    backgroundColor: palette.white,
+    borderRadius: radius.small,
+    opacity: 0.18,
+  },
+  fund: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.gutter,
+    backgroundColor: palette.white,
+    borderRadius: radius.pill,
+  },
+  fundText: { color: palette.emerald[950] },
+});

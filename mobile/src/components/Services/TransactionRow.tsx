@@ -1,0 +1,64 @@
+import { formatNairaShort } from '@shikena/domain/money';
+import { sumOf, type Receipt } from '@shikena/domain/receipt';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOpenReceipt } from '../../hooks/useOpenReceipt';
+import { gradients, space } from '../../theme/tokens';
+import { briefMomentText } from '../../wording/dates';
+import { purchaseTitle, recipientText } from '../../wording/purchases';
+import { statusOf } from '../../wording/statuses';
+import { AppText } from '../Common/AppText';
+import { TappableCard } from '../Common/Card';
+import { IconBadge } from '../Common/IconBadge';
+import { Column, Row } from '../Common/Layout';
+import { SERVICE_LOOKS } from './serviceLooks';
+
+/** Money that never left, or never came, has no sign. */
+function signOf({ kind, status }: Receipt): '+' | '−' | '' {
+  if (kind === 'funding') return status === 'success' ? '+' : '';
+  return status === 'refunded' ? '' : '−';
+}
+
+type Props = { receipt: Receipt; when?: (createdAt: string) => string };
+
+export function TransactionRow({ receipt, when = briefMomentText }: Props): ReactNode {
+  const openReceipt = useOpenReceipt();
+  const isOrder = receipt.kind === 'order';
+  const party = isOrder ? recipientText(receipt) : `By ${receipt.channel}`;
+  const status = statusOf(receipt);
+  const sign = signOf(receipt);
+  return (
+    <TappableCard onPress={() => openReceipt(receipt)}>
+      <LinearGradient colors={gradients.rowEdge} style={styles.edge} />
+      <Row style={styles.content}>
+        <IconBadge icon={SERVICE_LOOKS[isOrder ? receipt.category : 'funding'].icon} />
+        <Column fill gap="hair">
+          <Row gap="sm" style={styles.line}>
+            <AppText variant="strong" numberOfLines={2} style={styles.stretch}>
+              {isOrder ? purchaseTitle(receipt) : 'Wallet funding'}
+            </AppText>
+            <AppText variant="strong" ink={sign === '+' ? 'success' : sign ? 'plain' : 'muted'} figures>
+              {sign + formatNairaShort(sumOf(receipt))}
+            </AppText>
+          </Row>
+          <Row gap="sm" style={styles.line}>
+            <AppText variant="caption" ink="muted" numberOfLines={2} style={styles.stretch}>
+              {[party, when(receipt.createdAt)].filter(Boolean).join(' · ')}
+            </AppText>
+            <AppText variant="caption" ink={status.tone}>
+              {status.word}
+            </AppText>
+          </Row>
+        </Column>
+      </Row>
+    </TappableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
+  content: { gap: space.sm + space.hair, padding: space.md, paddingLeft: space.md + space.hair },
+  line: { alignItems: 'flex-start' },
+  stretch: { flex: 1 },
+});

@@ -1,0 +1,11 @@
+import { useEffect, useState } from 'react';
+
+/** The time, for text that must change as it passes. */
+export function useNow(tickMs: number): number {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), tickMs);
+    return () => clearInterval(timer);
+  }, [tickMs]);
+  return now;
+}

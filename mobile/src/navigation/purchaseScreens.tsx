@@ -1,0 +1,33 @@
+import type { Draft } from '@shikena/domain/draft';
+import type { ReactElement } from 'react';
+import { AirtimeScreen } from '../screens/AirtimeScreen';
+import { ConfirmScreen } from '../screens/ConfirmScreen';
+import { DataScreen } from '../screens/DataScreen';
+import { FundScreen } from '../screens/FundScreen';
+import { NoticesScreen } from '../screens/NoticesScreen';
+import { ReceiptScreen } from '../screens/ReceiptScreen';
+import { ShareReceiptScreen } from '../screens/ShareReceiptScreen';
+import { Stack } from './stack';
+
+export type PurchaseRoutes = {
+  Fund: { shortfallKobo: number } | undefined;
+  Airtime: undefined;
+  Data: undefined;
+  Confirm: { draft: Draft };
+  /** `forOrder`: a funding that a Confirm, further down the stack, is waiting for. */
+  Receipt: { id: string; justPaid?: boolean; forOrder?: boolean };
+  ShareReceipt: { id: string };
+  Notices: undefined;
+};
+
+export const purchaseScreens: ReactElement = (
+  <Stack.Group>
+    <Stack.Screen name="Fund" component={FundScreen} />
+    <Stack.Screen name="Airtime" component={AirtimeScreen} />
+    <Stack.Screen name="Data" component={DataScreen} />
+    <Stack.Screen name="Confirm" component={ConfirmScreen} />
+    <Stack.Screen name="Receipt" component={ReceiptScreen} />
+    <Stack.Screen name="ShareReceipt" component={ShareReceiptScreen} />
+    <Stack.Screen name="Notices" component={NoticesScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,29 @@
+import type { Draft } from '@shikena/domain/draft';
+import type { HomeSummary } from '@shikena/domain/home';
+import type { ReactNode } from 'react';
+import { Awaiting } from '../components/Common/Awaiting';
+import { ScreenFrame } from '../components/Common/ScreenFrame';
+import { OrderSummary } from '../components/Confirm/OrderSummary';
+import { Payment } from '../components/Confirm/Payment';
+import { useCheckout } from '../hooks/useCheckout';
+import { useHome } from '../hooks/useHome';
+import type { ScreenProps } from '../navigation/routes';
+
+function Confirmation({ draft, home }: { draft: Draft; home: HomeSummary }): ReactNode {
+  const checkout = useCheckout(draft, home);
+  return (
+    <ScreenFrame title="Confirm" footer={<Payment checkout={checkout} />}>
+      <OrderSummary draft={checkout.draft} balanceKobo={home.balanceKobo} />
+    </ScreenFrame>
+  );
+}
+
+export function ConfirmScreen({ route }: ScreenProps<'Confirm'>): ReactNode {
+  const home = useHome();
+  if (home.data) return <Confirmation draft={route.params.draft} home={home.data} />;
+  return (
+    <ScreenFrame title="Confirm">
+      <Awaiting query={home} />
+    </ScreenFrame>
+  );
+}

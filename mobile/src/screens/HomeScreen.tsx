@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Awaiting } from '../components/Common/Awaiting';
+import { ScreenFrame } from '../components/Common/ScreenFrame';
+import { BalanceCard } from '../components/Home/BalanceCard';
+import { BuyAgain } from '../components/Home/BuyAgain';
+import { HomeHeader } from '../components/Home/HomeHeader';
+import { LatestTransactions } from '../components/Home/LatestTransactions';
+import { ServiceTiles } from '../components/Home/ServiceTiles';
+import { StaleWarning } from '../components/Home/StaleWarning';
+import { UnfinishedPurchases } from '../components/Home/UnfinishedPurchases';
+import { useWatchedHome } from '../hooks/useHome';
+import { useOnline } from '../hooks/useOnline';
+
+export function HomeScreen(): ReactNode {
+  const home = useWatchedHome();
+  const ready = useOnline() && home.data !== undefined;
+  return (
+    <ScreenFrame header={<HomeHeader home={home.data} />} onRefresh={home.refetch}>
+      <StaleWarning home={home} />
+      <BalanceCard balanceKobo={home.data?.balanceKobo} canFund={ready} />
+      <UnfinishedPurchases />
+      <ServiceTiles disabled={!ready} />
+      {home.data ? (
+        <>
+          <BuyAgain transactions={home.data.transactions} disabled={!ready} />
+          <LatestTransactions transactions={home.data.transactions} />
+        </>
+      ) : (
+        <Awaiting query={home} rows={3} />
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,37 @@
+import { daysBetween, lagosClock, lagosDay } from '@shikena/domain/lagosTime';
+import { format } from 'date-fns/format';
+import { counted } from './counted';
+
+type Instant = string | number;
+
+/** `2:05 PM`. Every time is Lagos time, so a receipt reads the same on any phone. */
+export function timeText(instant: Instant): string {
+  return format(lagosClock(instant), 'h:mm a');
+}
+
+/** `7 Jan 2027`. */
+export function dateText(instant: Instant): string {
+  return format(lagosClock(instant), 'd MMM yyyy');
+}
+
+/** `Today`, `Yesterday` or `5 Jan 2027`. */
+export function dayText(instant: Instant): string {
+  const daysAgo = daysBetween(lagosDay(instant), lagosDay(Date.now()));
+  return ['Tomorrow', 'Today', 'Yesterday'][daysAgo + 1] ?? dateText(instant);
+}
+
+/** `Today, 2:05 PM`. */
+export function momentText(instant: Instant): string {
+  return `${dayText(instant)}, ${timeText(instant)}`;
+}
+
+/** The time for today, and the day for anything older: what fits in a row. */
+export function briefMomentText(instant: Instant): string {
+  return lagosDay(instant) === lagosDay(Date.now()) ? timeText(instant) : format(lagosClock(instant), 'd MMM');
+}
+
+export function agoText(instant: string, now: number): string {
+  const minutes = Math.floor((now - Date.parse(instant)) / 60_000);
+  if (minutes < 1) return 'a moment ago';
+  return `${minutes < 120 ? counted(minutes, 'minute') : counted(Math.floor(minutes / 60), 'hour')} ago`;
+}
