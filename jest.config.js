@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
@@ -32,7 +31,7 @@ function phoneProject(name, { watchPlugins, ...preset }) {
     ...withStack,
     displayName: name,
     testMatch: ['<rootDir>/test/native/**/*.test.ts?(x)'],
-    setupFilesAfterEnv: [path.join(import.meta.dirname, 'test/native/setup.ts')].filter(existsSync),
+    setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
     transform: {
       ...preset.transform,
       [SOURCE_FILES]: [transformer, { ...babel, configFile: path.join(import.meta.dirname, 'mobile/babel.config.js') }],
