@@ -34,6 +34,13 @@ const config: ExpoConfig = {
   web: { favicon: './assets/favicon.png', output: 'single', lang: 'en-NG' },
   plugins: [
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: DEEP_EMERALD }],
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Shikena reads names and numbers so that you can pick who gets airtime or data. Only the number that you pick leaves your phone.',
+      },
+    ],
   ],
 };
 

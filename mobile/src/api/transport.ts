@@ -1,9 +1,10 @@
+import { Explained } from '@shikena/domain/refusal';
 import { onlineManager } from '@tanstack/react-query';
 
 const DEADLINE_MS = 15_000;
 
 /** No reply came. The server may still have acted. */
-export class Unreachable extends Error {
+export class Unreachable extends Explained {
   constructor() {
     super('We could not reach Shikena. Check your connection and try again.');
   }

@@ -1,6 +1,6 @@
 import type { Draft } from '@shikena/domain/draft';
 import { totalOf } from '@shikena/domain/order';
-import { Refused, type Refusal } from '@shikena/domain/refusal';
+import { Explained, Refused, type Refusal } from '@shikena/domain/refusal';
 import { catalogueQuery } from '../api/catalogue';
 import { amendHome, reloadHome } from '../api/home';
 import { createOrder, outcomeQuery, type Outcome } from '../api/orders';
@@ -33,7 +33,9 @@ function learnFrom(refusal: Refusal, draft: Draft): void {
 /** Ends only on the server's word: an order, a refusal, or "not charged". A lost reply is never taken for any of them. */
 export async function sendPurchase({ key, draft, pinDigest, repeatConfirmed }: Attempt): Promise<Outcome> {
   // First, so that the next launch can find the order if the app dies from here on.
-  await keepUnfinished({ key, draft });
+  await keepUnfinished({ key, draft }).catch(() => {
+    throw new Explained('This phone could not save this order. Free some space, then try again. You were not charged.');
+  });
   try {
     const { item, price } = draft;
     const receipt = await createOrder({

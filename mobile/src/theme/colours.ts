@@ -18,6 +18,8 @@ export type Colours = {
   action: string;
   ink: Record<Tone | 'plain' | 'onAction' | 'onDeep' | 'onDeepMuted', string>;
   wash: Record<Tone, string>;
+  /** For shapes that carry no text. */
+  fill: Record<Tone, string>;
 };
 
 const onDeepEmerald = { onDeep: white, onDeepMuted: emerald[100] };
@@ -43,6 +45,7 @@ export const lightColours: Colours = {
     onAction: white,
   },
   wash: { brand: emerald[100], success: green[50], warning: amber[100], danger: red[100], muted: slate[100] },
+  fill: { brand: emerald[700], success: emerald[700], warning: amber[600], danger: red[700], muted: slate[500] },
 };
 
 export const darkColours: Colours = {
@@ -66,4 +69,5 @@ export const darkColours: Colours = {
     onAction: emerald[950],
   },
   wash: { brand: emerald[950], success: green[950], warning: amber[950], danger: red[950], muted: slate[800] },
+  fill: { brand: emerald[500], success: emerald[500], warning: amber[400], danger: red[400], muted: slate[400] },
 };

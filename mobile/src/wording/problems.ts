@@ -1,9 +1,5 @@
-import { Refused } from '@shikena/domain/refusal';
-import { Unreachable } from '../api/transport';
+import { Explained } from '@shikena/domain/refusal';
 
-/** Only our own errors have words fit to show. */
 export function problemText(error: Error): string {
-  return error instanceof Refused || error instanceof Unreachable
-    ? error.message
-    : 'Something went wrong. Try again in a moment.';
+  return error instanceof Explained ? error.message : 'Something went wrong. Try again in a moment.';
 }

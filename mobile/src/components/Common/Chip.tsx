@@ -53,6 +53,7 @@ export function Strip({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
       horizontal
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}

@@ -14,7 +14,7 @@ export function FactList({ facts }: { facts: Fact[] }): ReactNode {
           <AppText variant={sum ? 'strong' : 'body'} ink={sum ? 'plain' : 'muted'}>
             {label}
           </AppText>
-          <AppText variant="strong" figures style={styles.value}>
+          <AppText variant="strong" figures={!/[a-z]/.test(value)} style={styles.value}>
             {value}
           </AppText>
         </Row>

@@ -17,7 +17,7 @@ const TOLD_ELSEWHERE = ['wrong_pin', 'pin_locked', 'insufficient_balance'] as co
 function Setback({ setback, total }: { setback: Checkout['setback']; total: string }): ReactNode {
   if (setback === 'not_charged') {
     return (
-      <Callout tone="success" title="You were not charged" message="The order did not go through. You can try again." />
+      <Callout tone="brand" title="You were not charged" message="The order did not go through. You can try again." />
     );
   }
   if (isRefusal(setback, 'price_changed')) {

@@ -28,7 +28,7 @@ function Unfinished({ purchase: { key, draft } }: { purchase: UnfinishedPurchase
   }
   return (
     <Callout
-      tone="success"
+      tone="brand"
       title="You were not charged"
       message={`Your order of ${what} did not go through.`}
       actions={[

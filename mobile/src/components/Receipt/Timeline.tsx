@@ -28,12 +28,12 @@ function stepsOf({ status, providerName, createdAt, settledAt }: OrderReceipt): 
 
 export function Timeline({ order }: { order: OrderReceipt }): ReactNode {
   const styles = useStyles();
-  const { ink } = useColours();
+  const { fill } = useColours();
   return (
     <Row role="list" aria-label="Progress" gap="xs" style={styles.timeline}>
       {stepsOf(order).map(({ title, detail, tone }) => (
         <Column key={title} accessible role="listitem" fill gap="hair">
-          <View style={[styles.bar, tone && { backgroundColor: ink[tone] }]} />
+          <View style={[styles.bar, tone && { backgroundColor: fill[tone] }]} />
           <AppText variant="label" centred>
             {title}
           </AppText>

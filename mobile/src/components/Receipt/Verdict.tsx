@@ -27,12 +27,12 @@ type Props = { receipt: Receipt; headline: string; explanation?: string };
 
 export function Verdict({ receipt, headline, explanation }: Props): ReactNode {
   const colours = useColours();
-  const ink = colours.ink[statusOf(receipt).tone];
+  const fill = colours.fill[statusOf(receipt).tone];
   const Icon = ICONS[receipt.status];
   return (
     <Column role="status" aria-live="polite" centred gap="xs">
-      <View aria-hidden style={[styles.halo, { backgroundColor: `${ink}26` }]}>
-        <View style={[styles.disc, { backgroundColor: ink }]}>
+      <View aria-hidden style={[styles.halo, { backgroundColor: `${fill}26` }]}>
+        <View style={[styles.disc, { backgroundColor: fill }]}>
           <Icon color={colours.solid} size={28} strokeWidth={3} />
         </View>
       </View>

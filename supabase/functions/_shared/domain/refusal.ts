@@ -63,8 +63,11 @@ export function isRefusalCode(code: unknown): code is RefusalCode {
 
 type Wordless<Kind> = Kind extends Refusal ? Omit<Kind, 'message'> & { message?: string } : never;
 
+/** An error whose message is fit to show. */
+export class Explained extends Error {}
+
 /** A definite no. Any other error leaves the outcome unknown. */
-export class Refused extends Error {
+export class Refused extends Explained {
   readonly refusal: Refusal;
 
   constructor(refusal: Wordless<Refusal>) {
