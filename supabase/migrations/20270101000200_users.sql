@@ -11,6 +11,8 @@ create table public.users (
   pin_hash text,
   pin_attempts integer not null default 0,
   pin_locked_until timestamptz,
+  -- The request that last set or missed the PIN. Deno repeats a call after a reset connection, and it must count once.
+  pin_request_id text,
   status public.account_status not null default 'active',
   spending_paused boolean not null default false,
   created_at timestamptz not null default now(),

@@ -3,7 +3,8 @@ create table private.rate_limits (
   per_minute integer not null check (per_minute > 0)
 );
 
-insert into private.rate_limits values ('order', 60), ('close_key', 60), ('funding', 20), ('verify', 15);
+insert into private.rate_limits
+values ('order', 60), ('close_key', 60), ('funding', 20), ('transfer_account', 20), ('verify', 15);
 
 create table private.rate_windows (
   user_id uuid references public.users,

@@ -71,9 +71,11 @@ begin
     )
     select
       (p ->> 'category')::public.category, p ->> 'code', item ->> 'code', item ->> 'name', item ->> 'pricing',
-      (item ->> 'priceKobo')::bigint, (item ->> 'validityDays')::integer,
-      coalesce((item ->> 'maxQuantity')::integer, 1), coalesce((item ->> 'needsVerification')::boolean, false),
-      item ->> 'delivers',
+      case when item ->> 'pricing' = 'fixed' then (item ->> 'priceKobo')::bigint end,
+      (item ->> 'validityDays')::integer, coalesce((item ->> 'maxQuantity')::integer, 1),
+      -- These two guard the customer's money, so the vendor's silence cannot switch them off.
+      p ->> 'category' in ('tv', 'electricity') or item @> '{"needsVerification": true}',
+      case when p ->> 'category' = 'exam' then 'pins' else item ->> 'delivers' end,
       item - '{code,name,pricing,priceKobo,validityDays,maxQuantity,needsVerification,delivers}'::text[]
     from jsonb_array_elements(p_providers) p, jsonb_array_elements(p -> 'products') item
     on conflict (category, provider, code) do update set
@@ -95,6 +97,8 @@ select private.schedule('sync-catalogue', every_minutes => 60);
 create function public.catalogue(p_category public.category) returns jsonb
 language plpgsql stable set search_path = '' as $$
 begin
+  -- Row security refuses a signed-out caller only when there is a row to refuse.
+  perform private.current_user_id();
   return to_jsonb(array(
     select jsonb_strip_nulls(jsonb_build_object(
       'code', v.code,

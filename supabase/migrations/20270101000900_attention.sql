@@ -1,7 +1,7 @@
 -- The one list of everything that needs a person's judgement.
 create type private.attention_kind as enum (
   'order_unanswered', 'delivered_after_refund', 'failed_after_delivery', 'low_float',
-  'payment_mismatch', 'payment_unknown', 'payment_reversed', 'webhook_unreadable'
+  'payment_mismatch', 'payment_unknown', 'payment_reversed', 'webhook_unreadable', 'account_reused'
 );
 
 create table private.attention_items (

@@ -16,6 +16,10 @@ create table public.fundings (
 
 create index on public.fundings (user_id, created_at desc, id desc);
 
+create trigger status_moves_forward before update of status on public.fundings for each row
+when (new.status <> old.status and (old.status = 'success' or new.status = 'initiated'))
+execute function private.forbid('A funding cannot make that change of status');
+
 alter table public.fundings enable row level security;
 create policy own_rows on public.fundings for select to authenticated
 using (user_id = (select private.current_user_id()));

@@ -32,7 +32,7 @@ begin
   );
 end $$;
 
--- Commits the debit together with the duty to deliver. Only the call that made the order gets `toSend`.
+-- Commits the debit together with the duty to deliver. Only the request that made the order gets `toSend`.
 -- `p_repeat_seconds` is left out once the customer has said yes to buying again.
 create function public.place_order(
   p_session_id uuid, p_key uuid, p_item jsonb, p_total_kobo bigint, p_pin_hash text, p_request_id text,
@@ -41,6 +41,7 @@ create function public.place_order(
 declare
   customer_id constant uuid := private.user_of_session(p_session_id);
   balance_kobo constant bigint := private.lock_wallet(customer_id);
+  to_send constant jsonb := '{"toSend": true}';
   customer public.users;
   quoted record;
   wanted public.orders;
@@ -51,8 +52,11 @@ begin
   select * into placed from public.orders where user_id = customer_id and idempotency_key = p_key;
   if found then
     return case
-      when private.is_request_for(placed, p_item, p_total_kobo) then private.order_reply(placed)
-      else private.refusal('key_conflict')
+      when not private.is_request_for(placed, p_item, p_total_kobo) then private.refusal('key_conflict')
+      -- The same call again: its first answer was lost on the way, so nobody has sent the order yet.
+      when placed.status = 'processing' and exists (select from private.deliveries where request_id = p_request_id)
+        then private.order_reply(placed) || to_send
+      else private.order_reply(placed)
     end;
   elsif exists (select from private.closed_keys where user_id = customer_id and idempotency_key = p_key) then
     return private.refusal('key_closed');
@@ -66,7 +70,7 @@ begin
   product := quoted.product;
   refusal := coalesce(
     private.spending_refusal(customer, p_total_kobo),
-    private.pin_refusal(customer, p_pin_hash),
+    private.pin_refusal(customer, p_pin_hash, p_request_id),
     quoted.refusal,
     case when wanted.amount_kobo + wanted.fee_kobo is distinct from p_total_kobo then private.refusal(
       'price_changed', jsonb_build_object('amountKobo', wanted.amount_kobo, 'feeKobo', wanted.fee_kobo)
@@ -96,7 +100,7 @@ begin
   insert into private.deliveries (order_id, request_id, delivers, next_requery_at)
   values (placed.id, p_request_id, product.delivers, now() + interval '30 seconds');
 
-  return private.order_reply(placed) || '{"toSend": true}';
+  return private.order_reply(placed) || to_send;
 end $$;
 
 grant execute on function public.place_order to service_role;

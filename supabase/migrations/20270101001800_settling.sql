@@ -10,7 +10,8 @@ begin
           select distinct on (entry -> secret) entry, position
           from jsonb_array_elements((answer -> list) || coalesce(arrived -> list, '[]'))
             with ordinality as entries (entry, position)
-          order by entry -> secret, position
+          -- A PIN is useless without its serial, so a copy that has one wins.
+          order by entry -> secret, entry ? 'serial' desc, position
         ) once_each
       )), '{}')
       from (values ('pins', 'pin'), ('extraTokens', 'token')) as lists (list, secret)
@@ -71,6 +72,10 @@ begin
     or (outcome = 'no_such_request' and not d.acknowledged and o.created_at <= now() - grace_time) then
     perform private.fail_and_refund(o, coalesce(p_answer ->> 'reason', 'never_sent'));
     d.next_requery_at := null;
+    if p_answer ->> 'reason' = 'low_float' then
+      -- Every order fails until someone tops the float up, so there is one item a day and not one an order.
+      perform private.call_for_attention('low_float', to_char(now() at time zone 'Africa/Lagos', 'YYYY-MM-DD'), null);
+    end if;
   elsif outcome = 'cancelled' then
     perform private.fail_and_refund(o, outcome);
     -- The vendor may deliver it all the same.

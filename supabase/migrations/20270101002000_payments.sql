@@ -18,12 +18,15 @@ declare
   reference constant text := p_event ->> 'reference';
   reported constant text := p_event ->> 'status';
   paid_kobo constant bigint := p_event ->> 'amountKobo';
+  account_holder constant uuid := (
+    select user_id from private.transfer_accounts
+    where account_number = p_event ->> 'accountNumber' and p_event ->> 'channel' = 'transfer'
+  );
   funding public.fundings;
 begin
   -- A transfer arrives unannounced, naming only its account.
   insert into public.fundings (user_id, amount_kobo, gateway_ref, channel)
-  select user_id, paid_kobo, reference, 'transfer' from private.transfer_accounts
-  where account_number = p_event ->> 'accountNumber' and p_event ->> 'channel' = 'transfer' and reported = 'success'
+  select account_holder, paid_kobo, reference, 'transfer' where account_holder is not null and reported = 'success'
   on conflict (gateway_ref) do nothing;
 
   select * into funding from public.fundings where gateway_ref = reference;
@@ -38,7 +41,7 @@ begin
     perform public.mark_funding_failed(funding.id);
   elsif funding.id is null then
     perform private.call_for_attention('payment_unknown', reference, null, p_event);
-  elsif paid_kobo <> funding.amount_kobo or p_event ->> 'currency' <> 'NGN' then
+  elsif paid_kobo <> funding.amount_kobo or p_event ->> 'currency' <> 'NGN' or account_holder <> funding.user_id then
     update public.fundings set held_at = coalesce(held_at, now()) where id = funding.id;
     perform private.call_for_attention('payment_mismatch', reference, funding.user_id, p_event);
   elsif funding.status <> 'success' then

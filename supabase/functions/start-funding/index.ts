@@ -12,6 +12,7 @@ serveSignedIn(fundingRequestSchema, async ({ amountKobo }, sessionId): Promise<F
   // The row comes first: the gateway's webhook can outrun its answer to us.
   const { receipt, email } = await callDatabase<{ receipt: FundingReceipt; email: string }>('open_card_funding', {
     p_session_id: sessionId,
+    p_id: crypto.randomUUID(),
     p_amount_kobo: amountKobo,
   });
   try {

@@ -19,6 +19,9 @@ serveSignedIn(transferAccountRequestSchema, async ({ identity }, sessionId): Pro
       logFailure('transfer-account', error);
       throw new Refused({ code: 'gateway_unavailable', message: 'We could not reach our payment partner.' });
     });
-  await callDatabase('save_transfer_account', { p_user_id: onFile.customer.id, p_account: account });
-  return account;
+  const isTheirs = await callDatabase<boolean>('save_transfer_account', {
+    p_user_id: onFile.customer.id,
+    p_account: account,
+  });
+  return isTheirs ? account : { status: 'refused' };
 });
