@@ -20,6 +20,12 @@ function errorReply(error: Error): Response {
   return Response.json({ error: { code: 'internal', message: 'Something went wrong on our side.' } }, { status: 500 });
 }
 
+/** Postgres refuses a NUL or half a surrogate pair, and its error would leave the caller unsure of the outcome. */
+function isStorable(value: unknown): boolean {
+  if (typeof value === 'string') return !value.includes('\0') && !/\p{Cs}/u.test(value);
+  return Object.values(value ?? {}).every(isStorable);
+}
+
 export function servePost(answer: (request: Request) => Promise<object>): void {
   const app = new Hono()
     .use(cors({ origin: '*', maxAge: PREFLIGHT_CACHE_SECONDS }))
@@ -38,6 +44,7 @@ export function serveSignedIn<Body>(
     const sessionId = await sessionOf(request);
     const body = schema.safeParse(await request.json().catch(() => undefined));
     if (!body.success) throw new Refused({ code: 'invalid_request', message: body.error.issues[0]?.message });
+    if (!isStorable(body.data)) throw new Refused({ code: 'invalid_request' });
     return answer(body.data, sessionId, request);
   });
 }

@@ -6,11 +6,11 @@ export const GATEWAY_PATHS = { checkouts: '/checkouts', accounts: '/accounts' } 
 /** Holds the HMAC-SHA-512 of a webhook's raw body, in hex. */
 export const SIGNATURE_HEADER = 'x-gateway-signature';
 
-// Postgres refuses text with a NUL in it, which would have the webhook fail for ever.
+// Postgres refuses a NUL or half a surrogate pair, which would have the webhook fail for ever.
 const text = z
   .string()
   .trim()
-  .regex(/^\P{Cc}+$/u);
+  .regex(/^[^\p{Cc}\p{Cs}]+$/u);
 const amountKobo = z.number().int().positive().safe();
 
 export const checkoutRequestSchema = z.object({ reference: text, amountKobo, currency: z.literal('NGN'), email: text });

@@ -10,10 +10,10 @@ function detail<Schema extends z.ZodTypeAny>(schema: Schema): z.ZodCatch<z.ZodOp
   return schema.optional().catch(undefined);
 }
 
-// Postgres refuses text with a NUL in it, which would leave a delivered order unsettled.
+// Postgres refuses a NUL or half a surrogate pair, which would leave a delivered order unsettled.
 const text = z
   .string()
-  .transform((written) => written.replace(/[\p{Cc}\s]+/gu, ' ').trim())
+  .transform((written) => written.replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ').trim())
   .pipe(z.string().min(1));
 
 export const vendorOrderSchema = z.object({
