@@ -1,4 +1,4 @@
-import type { Profile } from '@shikena/domain/home';
+import type { Profile } from '@shikena/domain/profile';
 import { formatPhone } from '@shikena/domain/phone';
 import type { ReactNode } from 'react';
 import { AppText } from '../Common/AppText';

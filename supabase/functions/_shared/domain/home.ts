@@ -1,18 +1,7 @@
 import type { Category } from './catalogue.ts';
 import type { Network } from './phone.ts';
+import type { Profile } from './profile.ts';
 import type { Receipt } from './receipt.ts';
-
-export type Profile = {
-  id: string;
-  fullName: string;
-  email: string;
-  phone: string;
-  status: 'active' | 'deletion_requested';
-  hasPin: boolean;
-  /** The bcrypt salt, cost included, under which this user's PIN is hashed before it is sent. */
-  pinSalt: string;
-  pinLockedUntil?: string;
-};
 
 export type RecentNumber = { phone: string; network: Network };
 
