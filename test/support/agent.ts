@@ -1,0 +1,32 @@
+import type { OrderReceipt, ReceiptReply } from '@shikena/domain/receipt';
+import type { Refusal } from '@shikena/domain/refusal';
+import { newCustomer, type Customer } from './customer.ts';
+import { sessionIdOf } from './session.ts';
+import { sql } from './sql.ts';
+
+export type AttentionItem = { kind: string; userId: string | null; details: Record<string, unknown> };
+
+export async function newAgent(): Promise<Customer> {
+  const agent = await newCustomer();
+  await sql('insert into private.staff (user_id) values ($1)', [agent.id]);
+  return agent;
+}
+
+export async function refundAs(
+  agent: Customer,
+  { id }: Pick<OrderReceipt, 'id'>,
+): Promise<Partial<ReceiptReply<OrderReceipt>> & { error?: Refusal }> {
+  const [row] = await sql(`select refund_order($1, $2, 'Checked with the vendor') as reply`, [
+    await sessionIdOf(agent),
+    id,
+  ]);
+  return row?.reply;
+}
+
+/** What agents are shown about an order's or a payment's reference. */
+export function attentionFor(subject: string): Promise<AttentionItem[]> {
+  return sql<AttentionItem>(
+    'select kind, user_id as "userId", details from private.attention_items where subject = $1 order by created_at',
+    [subject],
+  );
+}
