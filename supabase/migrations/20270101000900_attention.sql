@@ -1,7 +1,8 @@
 -- The one list of everything that needs a person's judgement.
 create type private.attention_kind as enum (
   'order_unanswered', 'delivered_after_refund', 'failed_after_delivery', 'low_float',
-  'payment_mismatch', 'payment_unknown', 'payment_reversed', 'webhook_unreadable', 'account_reused'
+  'payment_mismatch', 'payment_unknown', 'payment_reversed', 'webhook_unreadable', 'account_reused',
+  'balance_at_deletion'
 );
 
 create table private.attention_items (
@@ -12,13 +13,23 @@ create table private.attention_items (
   user_id uuid references public.users,
   details jsonb not null,
   created_at timestamptz not null default now(),
-  unique (subject, kind)
+  closed_at timestamptz,
+  constraint one_item_a_trouble unique (subject, kind)
 );
+
+create index on private.attention_items (created_at, id) where closed_at is null;
 
 create function private.call_for_attention(
   kind private.attention_kind, subject text, customer_id uuid, details jsonb default '{}'
 ) returns void language plpgsql set search_path = '' as $$
 begin
   insert into private.attention_items (kind, subject, user_id, details) values (kind, subject, customer_id, details)
-  on conflict do nothing;
+  -- Only the float can run out again on the day that it was put right.
+  on conflict on constraint one_item_a_trouble do update set closed_at = null
+  where attention_items.kind = 'low_float' and attention_items.closed_at is not null;
 end $$;
+
+-- Money that arrived and was not credited. Its `details` are the signed webhook's.
+create function private.is_held_payment(item private.attention_items) returns boolean
+language sql stable
+return item.kind in ('payment_mismatch', 'payment_unknown');

@@ -35,7 +35,9 @@ begin
     select * into funding from public.fundings where id = funding.id;
   end if;
 
-  if reported = 'charged_back' or (reported = 'failed' and funding.status = 'success') then
+  if reported = 'charged_back' or (reported = 'failed' and (funding.status = 'success' or exists (
+    select from private.attention_items item where subject = reference and private.is_held_payment(item)
+  ))) then
     perform private.call_for_attention('payment_reversed', reference, funding.user_id, p_event);
   elsif reported = 'failed' then
     perform public.mark_funding_failed(funding.id);

@@ -1,26 +1,26 @@
 import type { OrderReceipt, ReceiptReply } from '@shikena/domain/receipt';
-import type { Refusal } from '@shikena/domain/refusal';
-import { newCustomer, type Customer } from './customer.ts';
+import { isRefusalCode, type Refusal } from '@shikena/domain/refusal';
+import { newCustomer, type Customer, type CustomerOptions } from './customer.ts';
 import { sessionIdOf } from './session.ts';
 import { sql } from './sql.ts';
 
 export type AttentionItem = { kind: string; userId: string | null; details: Record<string, unknown> };
 
-export async function newAgent(): Promise<Customer> {
-  const agent = await newCustomer();
+export async function newAgent(options: CustomerOptions = {}): Promise<Customer> {
+  const agent = await newCustomer({ fullName: 'Ngozi Eze', ...options });
   await sql('insert into private.staff (user_id) values ($1)', [agent.id]);
   return agent;
 }
 
+/** The database's half of a refund, with no word from the vendor. A refusal is returned, even one that was raised. */
 export async function refundAs(
   agent: Customer,
   { id }: Pick<OrderReceipt, 'id'>,
 ): Promise<Partial<ReceiptReply<OrderReceipt>> & { error?: Refusal }> {
-  const [row] = await sql(`select refund_order($1, $2, 'Checked with the vendor') as reply`, [
-    await sessionIdOf(agent),
-    id,
-  ]);
-  return row?.reply;
+  return sql(`select refund_order($1, $2, 'Checked with the vendor') as reply`, [await sessionIdOf(agent), id]).then(
+    ([row]) => row?.reply,
+    (error: Error) => (isRefusalCode(error.message) ? { error: { code: error.message } } : Promise.reject(error)),
+  );
 }
 
 /** What agents are shown about an order's or a payment's reference. */
