@@ -1,6 +1,7 @@
 import { asDialledLocally, detectNetwork, parsePhone, type Network } from '@shikena/domain/phone';
 import { useState } from 'react';
 import { useChosenNetworks } from '../stores/chosenNetworks';
+import { useContactsOption, type ContactsOption } from './useContactsOption';
 import { useHome } from './useHome';
 
 const PREFIX_LENGTH = 4;
@@ -12,7 +13,10 @@ export type Recipient = {
   network: Network | null;
   phoneError?: string;
   networkError?: string;
+  contacts: ContactsOption;
   type(text: string): void;
+  /** Takes a whole number from a list, and closes the list. */
+  pick(phone: string): void;
   leaveField(): void;
   chooseNetwork(network: Network): void;
   /** The network that a number would get if it were entered. */
@@ -24,6 +28,7 @@ export type Recipient = {
 export function useRecipient(): Recipient {
   const recentNumbers = useHome().data?.recentNumbers;
   const chosenNetworks = useChosenNetworks();
+  const contacts = useContactsOption();
   const [text, setText] = useState('');
   const [choice, setChoice] = useState<{ network: Network; digits: string }>();
   const [checked, setChecked] = useState(false);
@@ -35,6 +40,12 @@ export function useRecipient(): Recipient {
   function networkOf(number: string): Network | null {
     const lastUsed = recentNumbers?.find((recent) => recent.phone === number)?.network;
     return (parsePhone(number).ok ? chosenNetworks[number] : undefined) ?? lastUsed ?? detectNetwork(number);
+  }
+
+  function type(typed: string): void {
+    const whole = parsePhone(typed);
+    setText(whole.ok ? whole.value : typed);
+    setChecked(false);
   }
 
   // A choice made for another number lapses, and one made before the prefix was typed gives way to the prefix.
@@ -51,10 +62,11 @@ export function useRecipient(): Recipient {
     phoneError: checked && !parsed.ok ? parsed.message : undefined,
     networkError: phone && !network ? 'We do not know this prefix. Pick the network.' : undefined,
     networkOf,
-    type(typed) {
-      const whole = parsePhone(typed);
-      setText(whole.ok ? whole.value : typed);
-      setChecked(false);
+    contacts,
+    type,
+    pick(picked) {
+      type(picked);
+      contacts.close();
     },
     leaveField: () => setChecked(checked || text !== ''),
     chooseNetwork: (chosen) => setChoice({ network: chosen, digits }),

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { AmountField } from '../components/Common/AmountField';
 import { Button } from '../components/Common/Button';
 import { ScreenFrame } from '../components/Common/ScreenFrame';
+import { ContactPicker } from '../components/Contacts/ContactPicker';
 import { RecipientFields } from '../components/Recipient/RecipientFields';
 import { useAmountForm } from '../hooks/useAmountForm';
 import { useOpenConfirm } from '../hooks/useOpenConfirm';
@@ -34,6 +35,7 @@ export function AirtimeScreen(): ReactNode {
     <ScreenFrame title="Buy airtime" footer={<Button label="Continue" onPress={submit} />}>
       <RecipientFields recipient={recipient} />
       <AmountField form={amount} quickAmountsKobo={QUICK_AMOUNTS_KOBO} onSubmit={submit} />
+      {recipient.contacts.pickerOpen && <ContactPicker recipient={recipient} />}
     </ScreenFrame>
   );
 }

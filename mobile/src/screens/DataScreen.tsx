@@ -8,6 +8,7 @@ import { Awaiting } from '../components/Common/Awaiting';
 import { Column } from '../components/Common/Layout';
 import { ScreenFrame } from '../components/Common/ScreenFrame';
 import { ScreenList } from '../components/Common/ScreenList';
+import { ContactPicker } from '../components/Contacts/ContactPicker';
 import { NoPlans } from '../components/Data/NoPlans';
 import { ANY_PLAN, PlanFilters } from '../components/Data/PlanFilters';
 import { PlanRow } from '../components/Data/PlanRow';
@@ -62,6 +63,7 @@ export function DataScreen(): ReactNode {
           )
         }
       />
+      {recipient.contacts.pickerOpen && <ContactPicker recipient={recipient} />}
     </ScreenFrame>
   );
 }

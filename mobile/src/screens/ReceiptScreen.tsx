@@ -9,6 +9,7 @@ import { ReceiptActions } from '../components/Receipt/ReceiptActions';
 import { ReceiptMenu } from '../components/Receipt/ReceiptMenu';
 import { Timeline } from '../components/Receipt/Timeline';
 import { Verdict } from '../components/Receipt/Verdict';
+import { useRecipientName } from '../hooks/useContacts';
 import { useReceipt } from '../hooks/useReceipt';
 import type { ScreenProps } from '../navigation/routes';
 import { receiptFacts } from '../wording/facts';
@@ -18,6 +19,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
   const { id, justPaid, forOrder } = route.params;
   const query = useReceipt(id);
   const receipt = query.data;
+  const savedName = useRecipientName(receipt?.kind === 'order' ? receipt : undefined);
 
   const orderCanGoOn = useIsFocused() && forOrder && receipt?.status === 'success';
   useEffect(() => {
@@ -37,7 +39,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
           <Verdict receipt={receipt} {...newsOf(receipt)} />
           {receipt.kind === 'order' && <Timeline order={receipt} />}
           <Card>
-            <FactList facts={receiptFacts(receipt)} />
+            <FactList facts={receiptFacts(receipt, savedName)} />
           </Card>
           <ReceiptMenu receipt={receipt} />
         </>

@@ -15,22 +15,24 @@ export function factsFrom(rows: [label: string, value: string | undefined][]): F
   return rows.flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }
 
-export function purchaseFacts(purchase: Purchase): Fact[] {
+/** `savedName` is what the user's own contacts call the recipient, who is always the first detail. */
+export function purchaseFacts(purchase: Purchase, savedName?: string): Fact[] {
+  const details = SERVICE_WORDS[purchase.category].details(purchase);
   return [
-    ...factsFrom(SERVICE_WORDS[purchase.category].details(purchase)),
+    ...factsFrom([...details.slice(0, 1), ['Saved as', savedName], ...details.slice(1)]),
     { label: 'Amount', value: formatNaira(purchase.amountKobo) },
     { label: 'Fee', value: formatNaira(purchase.feeKobo) },
     { label: 'Total', value: formatNaira(totalOf(purchase)), sum: true },
   ];
 }
 
-export function receiptFacts(receipt: Receipt): Fact[] {
+export function receiptFacts(receipt: Receipt, savedName?: string): Fact[] {
   return [
     { label: 'Status', value: statusOf(receipt).word },
     { label: 'Reference', value: receipt.reference },
     { label: 'Date', value: `${dateText(receipt.createdAt)}, ${timeText(receipt.createdAt)}` },
     ...(receipt.kind === 'order'
-      ? [{ label: 'Item', value: purchaseTitle(receipt) }, ...purchaseFacts(receipt)]
+      ? [{ label: 'Item', value: purchaseTitle(receipt) }, ...purchaseFacts(receipt, savedName)]
       : [
           { label: 'Item', value: 'Wallet funding' },
           { label: 'Paid by', value: receipt.channel === 'card' ? 'Card' : 'Bank transfer' },

@@ -1,6 +1,7 @@
 import { purchaseOf, type Draft } from '@shikena/domain/draft';
 import { formatNaira } from '@shikena/domain/money';
 import type { ReactNode } from 'react';
+import { useRecipientName } from '../../hooks/useContacts';
 import { purchaseFacts } from '../../wording/facts';
 import { purchaseTitle } from '../../wording/purchases';
 import { AppText } from '../Common/AppText';
@@ -12,6 +13,7 @@ import { SERVICE_LOOKS } from '../Services/serviceLooks';
 
 export function OrderSummary({ draft, balanceKobo }: { draft: Draft; balanceKobo: number }): ReactNode {
   const purchase = purchaseOf(draft);
+  const facts = purchaseFacts(purchase, useRecipientName(purchase));
   return (
     <Card>
       <Row>
@@ -20,7 +22,7 @@ export function OrderSummary({ draft, balanceKobo }: { draft: Draft; balanceKobo
           <AppText variant="large">{purchaseTitle(purchase)}</AppText>
         </Column>
       </Row>
-      <FactList facts={[...purchaseFacts(purchase), { label: 'Wallet balance', value: formatNaira(balanceKobo) }]} />
+      <FactList facts={[...facts, { label: 'Wallet balance', value: formatNaira(balanceKobo) }]} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { formatNairaShort } from '@shikena/domain/money';
 import type { Receipt } from '@shikena/domain/receipt';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useRecipientName } from '../../hooks/useContacts';
 import { space } from '../../theme/tokens';
 import { purchaseTitle, recipientText } from '../../wording/purchases';
 import { AppText } from '../Common/AppText';
@@ -17,7 +18,7 @@ function RepeatCard({ draft, disabled }: { draft: Draft; disabled: boolean }): R
   const navigation = useNavigation();
   const purchase = purchaseOf(draft);
   const price = formatNairaShort(purchase.amountKobo);
-  const recipient = recipientText(purchase);
+  const recipient = [recipientText(purchase), useRecipientName(purchase)].filter(Boolean).join(' · ');
   return (
     <TappableCard
       aria-label={`Buy again: ${price} ${purchaseTitle(purchase)} for ${recipient}`}

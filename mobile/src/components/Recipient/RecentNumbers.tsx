@@ -1,8 +1,9 @@
-import { formatPhone, NETWORK_NAMES } from '@shikena/domain/phone';
+import { formatPhone } from '@shikena/domain/phone';
 import type { ReactNode } from 'react';
 import { useHome } from '../../hooks/useHome';
 import type { Recipient } from '../../hooks/useRecipient';
 import { Chip, ChipStrip } from '../Common/Chip';
+import { NumberChip } from './NumberChip';
 
 export function RecentNumbers({ recipient }: { recipient: Recipient }): ReactNode {
   const home = useHome().data;
@@ -14,18 +15,12 @@ export function RecentNumbers({ recipient }: { recipient: Recipient }): ReactNod
         label="My number"
         detail={formatPhone(ownPhone)}
         chosen={recipient.phone === ownPhone}
-        onPress={() => recipient.type(ownPhone)}
+        onPress={() => recipient.pick(ownPhone)}
       />
       {home.recentNumbers
         .filter(({ phone }) => phone !== ownPhone)
-        .map(({ phone, network }) => (
-          <Chip
-            key={phone}
-            label={formatPhone(phone)}
-            detail={NETWORK_NAMES[recipient.networkOf(phone) ?? network]}
-            chosen={recipient.phone === phone}
-            onPress={() => recipient.type(phone)}
-          />
+        .map(({ phone }) => (
+          <NumberChip key={phone} phone={phone} recipient={recipient} />
         ))}
     </ChipStrip>
   );

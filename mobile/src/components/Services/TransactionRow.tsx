@@ -3,6 +3,7 @@ import { sumOf, type Receipt } from '@shikena/domain/receipt';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useRecipientName } from '../../hooks/useContacts';
 import { useOpenReceipt } from '../../hooks/useOpenReceipt';
 import { gradients, space } from '../../theme/tokens';
 import { briefMomentText } from '../../wording/dates';
@@ -25,7 +26,8 @@ type Props = { receipt: Receipt; when?: (createdAt: string) => string };
 export function TransactionRow({ receipt, when = briefMomentText }: Props): ReactNode {
   const openReceipt = useOpenReceipt();
   const isOrder = receipt.kind === 'order';
-  const party = isOrder ? recipientText(receipt) : `By ${receipt.channel}`;
+  const savedName = useRecipientName(isOrder ? receipt : undefined);
+  const party = isOrder ? (savedName ?? recipientText(receipt)) : `By ${receipt.channel}`;
   const status = statusOf(receipt);
   const sign = signOf(receipt);
   return (
