@@ -4,6 +4,14 @@ import { SetupProblem } from './setupProblem.ts';
 
 export type AppPlatform = 'android' | 'ios' | 'web';
 
+export type BundleOptions = {
+  /** Gives the web bundle a sample address book in place of none. Never for a release. */
+  sampleContacts?: boolean;
+};
+
+// Expo has no flag for another Metro config, and mobile/ must not know of this one.
+const WITH_SAMPLE_CONTACTS = { EXPO_OVERRIDE_METRO_CONFIG: path.resolve('dev/metro.config.cjs') };
+
 const STAY_ON_THIS_MACHINE = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
@@ -12,14 +20,16 @@ const STAY_ON_THIS_MACHINE = {
 };
 
 /** The one place that runs Expo. The app takes its EXPO_PUBLIC_ settings from this process's environment. */
-export function runExpo(args: string[]): Promise<number> {
-  return runTool('expo', args, { cwd: 'mobile', env: STAY_ON_THIS_MACHINE });
+export function runExpo(args: string[], { sampleContacts = args[0] === 'start' }: BundleOptions = {}): Promise<number> {
+  const env = { ...STAY_ON_THIS_MACHINE, ...(sampleContacts && WITH_SAMPLE_CONTACTS) };
+  return runTool('expo', args, { cwd: 'mobile', env });
 }
 
-export async function exportApp(platforms: AppPlatform[], folder: string): Promise<void> {
+export async function exportApp(platforms: AppPlatform[], folder: string, options?: BundleOptions): Promise<void> {
   const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
   // Hermes ships no compiler for Linux on Arm.
   const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  const exitCode = await runExpo(['export', ...platformFlags, ...bytecodeFlags, '--output-dir', path.resolve(folder)]);
+  const args = ['export', ...platformFlags, ...bytecodeFlags, '--output-dir', path.resolve(folder)];
+  const exitCode = await runExpo(args, options);
   if (exitCode !== 0) throw new SetupProblem(`Expo could not export the app for ${platforms.join(', ')}.`);
 }

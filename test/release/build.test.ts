@@ -2,6 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { SAMPLE_CUSTOMER } from '../../dev/testLogins.ts';
+import { SAMPLE_BOOK } from '../fakes/contacts/sampleBook.ts';
 import { npmRun } from './npmRun.ts';
 
 const SETTINGS = {
@@ -35,6 +36,14 @@ describe('the release bundles', () => {
 
     test('carry the URL and key from settings', () => {
       expect(Object.values(SETTINGS).filter(bundleHolds)).toEqual(Object.values(SETTINGS));
+    });
+
+    test('carry neither the fake address book nor its sample contacts', () => {
+      // Hermes stores other text as UTF-16, where this search would miss it. Short names could occur by chance.
+      const names = SAMPLE_BOOK.map(({ name }) => name ?? '').filter((name) => /^[ -~]{10,}$/.test(name));
+      expect(names.length).toBeGreaterThan(5);
+      expect(['fakeContacts', ...names].filter(bundleHolds)).toEqual([]);
+      expect(bundleHolds('ExpoContactsNext')).toBe(platform !== 'web');
     });
 
     test('carry no test login', () => {

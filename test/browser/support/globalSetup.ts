@@ -10,7 +10,7 @@ export default async function globalSetup(): Promise<() => Promise<void>> {
   const stack = await startStack({ name: 'browser' });
   const webExport = path.join(folderOf('browser'), 'web');
   pointAppAt(stack);
-  await exportApp(['web'], webExport);
+  await exportApp(['web'], webExport, { sampleContacts: true });
   const site = await serveSite(webExport, portsOf('browser').app);
 
   return async () => {
