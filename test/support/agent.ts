@@ -16,7 +16,7 @@ export async function newAgent(options: CustomerOptions = {}): Promise<Customer>
 export async function refundAs(
   agent: Customer,
   { id }: Pick<OrderReceipt, 'id'>,
-): Promise<Partial<ReceiptReply<OrderReceipt>> & { error?: Refusal }> {
+): Promise<Partial<ReceiptReply<OrderReceipt>> & { error?: Pick<Refusal, 'code'> }> {
   return sql(`select refund_order($1, $2, 'Checked with the vendor') as reply`, [await sessionIdOf(agent), id]).then(
     ([row]) => row?.reply,
     (error: Error) => (isRefusalCode(error.message) ? { error: { code: error.message } } : Promise.reject(error)),
