@@ -44,8 +44,10 @@ begin
   elsif funding.id is null then
     perform private.call_for_attention('payment_unknown', reference, null, p_event);
   elsif paid_kobo <> funding.amount_kobo or p_event ->> 'currency' <> 'NGN' or account_holder <> funding.user_id then
-    update public.fundings set held_at = coalesce(held_at, now()) where id = funding.id;
     perform private.call_for_attention('payment_mismatch', reference, funding.user_id, p_event);
+    -- A repeat of the webhook must not undo an agent's decision.
+    update public.fundings set held_at = coalesce(held_at, now()) from private.attention_items item
+    where fundings.id = funding.id and (item.subject, item.kind) = (reference, 'payment_mismatch') and closed_at is null;
   elsif funding.status <> 'success' then
     perform private.credit_funding(funding);
   end if;

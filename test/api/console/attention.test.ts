@@ -80,11 +80,12 @@ describe('a held payment', () => {
     expect((await itemFor(transfer)).creditable).toBe(true);
   });
 
-  it('stops showing as in review once it is closed, and can still be credited', async () => {
+  it('stops showing as in review once it is closed, even if its webhook repeats, and can still be credited', async () => {
     const customer = await emptyWallet();
     const funding = await mismatchedFunding(customer, { amountKobo: 9_000_00 });
 
     await close(await itemFor(funding), 'Asked the gateway to return it');
+    await gateway().pay(funding.reference, { amountKobo: 9_000_00 });
     expect((await receiptNow(customer, funding)).status).toBe('failed');
 
     await credit(funding, customer);
