@@ -23,12 +23,13 @@ const NATIVE_ABILITIES = {
     'react-native-view-shot',
   ],
 };
-const SUPABASE_SDK = { message: 'Only mobile/src/api knows Supabase.', group: ['@supabase/*'] };
+const SUPABASE_SDK = { message: "Only an app's src/api knows Supabase.", group: ['@supabase/*'] };
 const NAVIGATORS = {
   message: 'Components and hooks take only route types from navigation.',
   group: ['../**/navigation/**'],
   allowTypeImports: true,
 };
+const PHONE_APP = { message: 'The console reaches the phone app through fromPhone.ts.', group: ['**/mobile/**'] };
 const ALL_BUT_ZOD = { message: 'The domain knows nothing but zod.', regex: '^(?!zod(/|$)|\\./)' };
 
 function forbidImports(files, patterns) {
@@ -86,5 +87,8 @@ export default defineConfig([
   forbidImports(['mobile/src/{components,hooks}/**/*.{ts,tsx}'], [NATIVE_ABILITIES, SUPABASE_SDK, NAVIGATORS]),
   forbidImports(['mobile/src/api/**/*.{ts,tsx}'], [NATIVE_ABILITIES]),
   forbidImports(['mobile/src/device/**/*.{ts,tsx}'], [SUPABASE_SDK]),
+  forbidImports(['console/src/**/*.{ts,tsx}'], [SUPABASE_SDK, PHONE_APP]),
+  forbidImports(['console/src/api/**/*.ts'], [PHONE_APP]),
+  forbidImports(['console/src/fromPhone.ts'], [SUPABASE_SDK]),
   forbidImports(['supabase/functions/_shared/domain/**/*.ts'], [ALL_BUT_ZOD]),
 ]);

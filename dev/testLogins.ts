@@ -6,3 +6,12 @@ export const SAMPLE_CUSTOMER = {
   password: 'jollof-and-plantain',
   pin: '2580',
 } as const;
+
+/** Likewise. An agent is a customer too, so this login also works in the app. */
+export const SAMPLE_AGENT = {
+  fullName: 'Halima Bello',
+  email: 'halima@shikena.test',
+  phone: '08021234567',
+  password: 'suya-and-zobo',
+  pin: '2580',
+} as const;

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { insistOnServerSettings } from '../appSettings.ts';
+import { buildConsole } from '../console.ts';
 import { exportApp } from '../expo.ts';
 
 const { out } = parseArgs({ options: { out: { type: 'string', default: 'dist' } } }).values;
@@ -8,3 +9,4 @@ const { out } = parseArgs({ options: { out: { type: 'string', default: 'dist' } 
 insistOnServerSettings();
 await exportApp(['android', 'ios'], path.join(out, 'phone'));
 await exportApp(['web'], path.join(out, 'web'));
+await buildConsole(path.join(out, 'console'));

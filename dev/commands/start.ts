@@ -1,16 +1,20 @@
 import { parseArgs } from 'node:util';
 import { hasServerSettings, insistOnServerSettings, pointAppAt } from '../appSettings.ts';
+import { runConsole } from '../console.ts';
 import { runExpo } from '../expo.ts';
 import { provideSampleData } from '../sampleData.ts';
+import { provideSampleSupport } from '../sampleSupport.ts';
 import { startSchedule } from '../schedule.ts';
-import { insistOnFreePort } from '../stack/ports.ts';
+import { insistOnFreePort, portSettingOf, portsOf } from '../stack/ports.ts';
 import { startStack, type Stack } from '../stack/startStack.ts';
 import { printAppNotes, printBackEndNotes } from '../startNotes.ts';
+import { SAMPLE_AGENT } from '../testLogins.ts';
 
 async function startLocalBackEnd(keepData: boolean): Promise<Stack> {
   console.log('No Supabase URL and key are set, so starting a local back end…');
   const stack = await startStack({ name: 'dev', keepData });
   await provideSampleData();
+  await provideSampleSupport();
   await startSchedule();
   pointAppAt(stack);
   printBackEndNotes(stack);
@@ -19,10 +23,17 @@ async function startLocalBackEnd(keepData: boolean): Promise<Stack> {
 
 const { fresh } = parseArgs({ options: { fresh: { type: 'boolean' } } }).values;
 const expoPort = process.env.RCT_METRO_PORT || '8081';
+const consolePort = portsOf('dev').console;
 await insistOnFreePort(Number(expoPort), 'RCT_METRO_PORT');
+await insistOnFreePort(consolePort, portSettingOf('dev'));
 
 const stack = hasServerSettings() ? undefined : await startLocalBackEnd(!fresh);
 insistOnServerSettings();
+console.log(`\nSupport console\n  http://127.0.0.1:${consolePort}`);
+if (stack) console.log(`  ${SAMPLE_AGENT.email}   password ${SAMPLE_AGENT.password}`);
 printAppNotes(expoPort, stack ? [stack.url, stack.gatewayUrl] : []);
-process.exitCode = await runExpo(['start', '--localhost', '--port', expoPort]);
+
+const exitCode = await Promise.race([runExpo(['start', '--localhost', '--port', expoPort]), runConsole(consolePort)]);
 await stack?.stop();
+// Also ends whichever of the two is still running.
+process.exit(exitCode);

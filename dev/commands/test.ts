@@ -4,9 +4,9 @@ import path from 'node:path';
 import { findSupabaseCli } from '../stack/supabaseCli.ts';
 import { browserStep, checkStep, jestStep, type Tally } from '../testSteps.ts';
 
-const CHECKS = ['lint:format', 'lint:code', 'types:mobile', 'types:tools', 'types:functions'];
+const CHECKS = ['lint:format', 'lint:code', 'types:mobile', 'types:console', 'types:tools', 'types:functions'];
 
-/** One at a time: five more processes at once would starve the tests that have deadlines. */
+/** One at a time: six more processes at once would starve the tests that have deadlines. */
 async function checksInTurn(): Promise<Tally[]> {
   const tallies: Tally[] = [];
   for (const script of CHECKS) tallies.push(await checkStep(script));

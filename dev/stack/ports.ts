@@ -19,7 +19,7 @@ const TEST_STACKS = [
 export type StackName = 'dev' | (typeof TEST_STACKS)[number];
 
 export type StackPorts = Record<
-  'api' | 'database' | 'shadowDatabase' | 'mail' | 'inspector' | 'vendor' | 'gateway' | 'app',
+  'api' | 'database' | 'shadowDatabase' | 'mail' | 'inspector' | 'vendor' | 'gateway' | 'app' | 'console',
   number
 >;
 
@@ -43,6 +43,7 @@ export function portsOf(name: StackName): StackPorts {
     vendor: first + 5,
     gateway: first + 6,
     app: first + 7,
+    console: first + 8,
   };
 }
 
