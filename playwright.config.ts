@@ -6,7 +6,7 @@ import { folderOf } from './dev/stack/projectCopy.ts';
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '**/*.spec.ts',
-  globalSetup: './test/browser/support/globalSetup.ts',
+  globalSetup: ['./test/browser/support/globalSetup.ts', './test/browser/support/consoleSetup.ts'],
   outputDir: path.join(folderOf('browser'), 'results'),
   reporter: 'list',
   fullyParallel: true,
