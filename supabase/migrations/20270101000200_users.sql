@@ -6,6 +6,10 @@ create table public.users (
   full_name text check (char_length(full_name) between 1 and 100),
   email text,
   phone text check (phone ~ '^0\d{10}$'),
+  -- The name and phone are still those of whoever first registered the email, who may not be its owner.
+  unclaimed boolean not null default false,
+  -- When the password or the email last changed.
+  sign_in_changed_at timestamptz,
   -- Cost 4 keeps a cheap phone quick. What protects `pin_hash` is the functions' secret, not slowness.
   pin_salt text not null default '$2b' || substr(extensions.gen_salt('bf', 4), 4),
   pin_hash text,
@@ -15,6 +19,9 @@ create table public.users (
   pin_request_id text,
   status public.account_status not null default 'active',
   spending_paused boolean not null default false,
+  capped_until timestamptz,
+  -- The cap counts purchases after this ledger entry. A time would miss an order that had waited for the wallet's lock.
+  capped_after_entry bigint,
   created_at timestamptz not null default now(),
   constraint known_until_deleted check (status = 'deleted' or num_nulls(full_name, email, phone) = 0)
 );

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Category, Provider } from '@shikena/domain/catalogue';
+import type { SignUpDetails } from '@shikena/domain/credentials';
 import { FUNDING_RANGE, type FundingSession } from '@shikena/domain/funding';
 import type { HomeSummary } from '@shikena/domain/home';
 import type { OrderItem, OrderRequest } from '@shikena/domain/order';
@@ -45,7 +46,7 @@ export async function newCustomer(options: CustomerOptions = {}): Promise<Custom
   const client = newClient();
   const signUp = await client.auth.signUp({ email, password, options: { data: { full_name: fullName, phone } } });
   if (signUp.error) throw signUp.error;
-  if (!signUp.data.session) await confirmEmail(client, email);
+  if (!signUp.data.session) await confirmAndClaim(client, { fullName, email, phone, password });
 
   const customer = await customerOn(client, { email, password, pin: options.pin ?? DEFAULT_PIN });
   if (options.pin !== null) accepted(await customer.call('set-pin', { pinDigest: customer.pinDigest() }));
@@ -61,9 +62,12 @@ export async function signInCustomer({ email, password, pin }: Login): Promise<C
   return customerOn(client, { email, password, pin });
 }
 
-async function confirmEmail(client: SupabaseClient, email: string): Promise<void> {
-  const { error } = await client.auth.verifyOtp({ email, token: await lastEmailedCode(email), type: 'email' });
+async function confirmAndClaim(client: SupabaseClient, details: SignUpDetails): Promise<void> {
+  const { fullName, email, phone, password } = details;
+  const confirmed = await client.auth.verifyOtp({ email, token: await lastEmailedCode(email), type: 'email' });
+  const error = confirmed.error ?? (await client.auth.updateUser({ password })).error;
   if (error) throw error;
+  await client.rpc('claim_account', { p_full_name: fullName, p_phone: phone }).throwOnError();
 }
 
 async function customerOn(client: SupabaseClient, login: Login): Promise<Customer> {

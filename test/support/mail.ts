@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { runningStack } from '../../dev/stack/addresses.ts';
 import { waitUntil } from '../../dev/waitUntil.ts';
+import { sql } from './sql.ts';
 
 /** The code in the latest email to an address. Waits for one if there is none yet. */
 export function lastEmailedCode(email: string): Promise<string> {
@@ -9,6 +10,16 @@ export function lastEmailedCode(email: string): Promise<string> {
   return waitUntil(
     `a code is emailed to ${email}`,
     async () => (await latestMail(mailbox, email))?.match(/(?<!\S)\d{6}\b/)?.[0],
+  );
+}
+
+/** Makes Auth believe that its codes to an address were sent this much earlier. */
+export async function ageEmailedCodes(email: string, interval: string): Promise<void> {
+  await sql(
+    `update auth.users
+     set confirmation_sent_at = confirmation_sent_at - $2::interval, recovery_sent_at = recovery_sent_at - $2::interval
+     where email = $1`,
+    [email, interval],
   );
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { passwordCheckSchema } from './credentials.ts';
 import { accept, refuse, type Parsed } from './parsed.ts';
 
 export const PIN_LENGTH = 4;
@@ -8,6 +9,10 @@ export const pinDigestSchema = z.string().regex(/^\$2b\$04\$[./A-Za-z0-9]{53}$/,
 
 export const setPinRequestSchema = z.object({ pinDigest: pinDigestSchema });
 export type SetPinRequest = z.infer<typeof setPinRequestSchema>;
+
+/** Without a digest, only the password is checked. */
+export const resetPinRequestSchema = passwordCheckSchema.merge(setPinRequestSchema.partial());
+export type ResetPinRequest = z.infer<typeof resetPinRequestSchema>;
 
 /** Refuses the PINs that a thief tries first. */
 export function parseNewPin(pin: string): Parsed<string> {

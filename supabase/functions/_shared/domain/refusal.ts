@@ -1,4 +1,5 @@
 import type { Price } from './order.ts';
+import type { SpendingCap } from './profile.ts';
 
 /** Every way in which the server says no: the HTTP status, and words fit to show. A refusal moves no money. */
 export const REFUSALS = {
@@ -11,6 +12,7 @@ export const REFUSALS = {
   too_many_requests: [429, 'Too many requests. Wait a minute, then try again.'],
   not_configured: [503, 'This service is not available right now. You were not charged.'],
 
+  account_unclaimed: [409, 'Give your name, phone number and password first.'],
   pin_not_set: [409, 'Set your transaction PIN first.'],
   pin_already_set: [409, 'You already have a PIN. To change it, use Reset PIN.'],
   wrong_pin: [403, 'Wrong PIN.'],
@@ -44,7 +46,7 @@ type DetailsByCode = {
   pin_locked: { lockedUntil: string };
   wrong_password: { triesLeft: number };
   password_locked: { lockedUntil: string };
-  spending_capped: { leftKobo: number; until: string };
+  spending_capped: SpendingCap;
   insufficient_balance: { balanceKobo: number };
   price_changed: Price;
   repeat_purchase: { boughtAt: string; pending: boolean };
