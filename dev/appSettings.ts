@@ -3,6 +3,8 @@ import type { StackAddresses } from './stack/addresses.ts';
 
 const SERVER_SETTINGS = ['EXPO_PUBLIC_SUPABASE_URL', 'EXPO_PUBLIC_SUPABASE_KEY'];
 
+export const LOCAL_SUPPORT_EMAIL = 'help@shikena.example';
+
 export function hasServerSettings(): boolean {
   return SERVER_SETTINGS.some((name) => process.env[name]);
 }
@@ -17,5 +19,9 @@ export function pointAppAt({ url, publishableKey }: StackAddresses): void {
   for (const name of Object.keys(process.env)) {
     if (name.startsWith('EXPO_PUBLIC_')) delete process.env[name];
   }
-  Object.assign(process.env, { EXPO_PUBLIC_SUPABASE_URL: url, EXPO_PUBLIC_SUPABASE_KEY: publishableKey });
+  Object.assign(process.env, {
+    EXPO_PUBLIC_SUPABASE_URL: url,
+    EXPO_PUBLIC_SUPABASE_KEY: publishableKey,
+    EXPO_PUBLIC_SUPPORT_EMAIL: LOCAL_SUPPORT_EMAIL,
+  });
 }

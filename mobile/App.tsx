@@ -5,9 +5,13 @@ import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './src/api/queryClient';
 import { missingSettings } from './src/api/settings';
+import { CrashBoundary } from './src/components/Common/CrashBoundary';
 import { Toasts } from './src/components/Common/Toasts';
+import { LockGate } from './src/components/SignIn/LockGate';
 import { useLaunch } from './src/hooks/useLaunch';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { CrashedScreen } from './src/screens/CrashedScreen';
+import { LockedScreen } from './src/screens/LockedScreen';
 import { MissingSettingsScreen } from './src/screens/MissingSettingsScreen';
 import { useChosenColours } from './src/theme/useChosenColours';
 import { ColoursContext } from './src/theme/useColours';
@@ -24,7 +28,11 @@ export function App(): ReactNode {
       <QueryClientProvider client={queryClient}>
         <ColoursContext value={colours}>
           <StatusBar style={colours.scheme === 'dark' ? 'light' : 'dark'} />
-          {missingSettings.length > 0 ? <MissingSettingsScreen names={missingSettings} /> : <RootNavigator />}
+          <CrashBoundary fallback={CrashedScreen}>
+            <LockGate cover={<LockedScreen />}>
+              {missingSettings.length > 0 ? <MissingSettingsScreen names={missingSettings} /> : <RootNavigator />}
+            </LockGate>
+          </CrashBoundary>
           <Toasts />
         </ColoursContext>
       </QueryClientProvider>

@@ -11,7 +11,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    // Local networking lets a development build reach Metro. It opens no address on the internet.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
@@ -33,6 +38,10 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/favicon.png', output: 'single', lang: 'en-NG' },
   plugins: [
+    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    ['expo-local-authentication', { faceIDPermission: 'Shikena uses Face ID to unlock your wallet.' }],
+    // Also keeps the sign-in out of a phone-to-phone transfer, which `allowBackup` does not govern.
+    'expo-secure-store',
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: DEEP_EMERALD }],
     [
       'expo-contacts',

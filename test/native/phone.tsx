@@ -3,7 +3,7 @@ import { App } from '../../mobile/App';
 import { leaveAccount } from '../../mobile/src/hooks/account';
 import { newCustomer, type Customer, type CustomerOptions } from '../support/customer.ts';
 
-afterEach(() => act(() => leaveAccount({ endedByServer: false })));
+afterEach(() => act(() => leaveAccount()));
 
 export async function tap(name: string | RegExp, role: string = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));

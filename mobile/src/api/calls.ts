@@ -1,45 +1,56 @@
 import { answerOf, refusalIn, type DatabaseCall } from '@shikena/domain/databaseReply';
-import { isRefusal, Refused } from '@shikena/domain/refusal';
-import { FunctionsHttpError, isAuthRetryableFetchError, type AuthError } from '@supabase/supabase-js';
-import { supabase } from './client';
-import { Unreachable } from './transport';
+import { isRefusal } from '@shikena/domain/refusal';
+import { FunctionsHttpError, isAuthSessionMissingError, type AuthError, type Session } from '@supabase/supabase-js';
+import { inOurWords, signedOutBy } from './authErrors';
+import { isRetired, supabase, type Client } from './client';
+import { NO_REPLY, Unreachable } from './transport';
 
 const UNAUTHORISED = 401;
-const NO_REPLY = 0;
 
-function withoutSession(error: AuthError | null): Error {
-  return isAuthRetryableFetchError(error) ? new Unreachable() : new Refused({ code: 'signed_out' });
+/** The token was turned away, which is not yet a verdict on the sign-in. */
+class TokenRejected extends Error {}
+
+function insistOnSession(client: Client, found: { data: { session: Session | null }; error: AuthError | null }): void {
+  if (!found.data.session) throw isRetired(client) ? new Unreachable() : signedOutBy(found.error);
 }
 
-async function asSignedIn<Answer>(send: () => Promise<Answer>): Promise<Answer> {
+async function asSignedIn<Answer>(send: (client: Client) => Promise<Answer>): Promise<Answer> {
+  const client = supabase();
   // With no signal to refresh its token, the SDK would send the request as a stranger's.
-  const stored = await supabase().auth.getSession();
-  if (!stored.data.session) throw withoutSession(stored.error);
+  insistOnSession(client, await client.auth.getSession());
   try {
-    return await send();
+    return await send(client);
   } catch (error) {
-    if (!isRefusal(error, 'signed_out')) throw error;
+    if (!(error instanceof TokenRejected || isRefusal(error, 'signed_out'))) throw error;
+    if (isRetired(client)) throw new Unreachable();
     // A phone whose clock is slow sends tokens that have merely expired.
-    const renewed = await supabase().auth.refreshSession();
-    if (renewed.error) throw withoutSession(renewed.error);
-    return send();
+    insistOnSession(client, await client.auth.refreshSession());
+    return send(client);
   }
 }
 
 export function callDatabase<Answer = void>(...[name, args]: DatabaseCall): Promise<Answer> {
-  return asSignedIn(async () => {
-    const reply = await supabase().rpc(name, args);
+  return asSignedIn(async (client) => {
+    const reply = await client.rpc(name, args);
     if (reply.status === NO_REPLY) throw new Unreachable();
-    if (reply.status === UNAUTHORISED) throw new Refused({ code: 'signed_out' });
+    if (reply.status === UNAUTHORISED && reply.error?.message !== 'signed_out') throw new TokenRejected();
     return answerOf<Answer>(reply);
   });
 }
 
 export function callFunction<Answer = void>(name: string, body: object, deadlineMs?: number): Promise<Answer> {
-  return asSignedIn(async () => {
-    const { data, error, response } = await supabase().functions.invoke(name, { body, timeout: deadlineMs });
+  return asSignedIn(async (client) => {
+    const { data, error, response } = await client.functions.invoke(name, { body, timeout: deadlineMs });
     if (!error) return data as Answer;
     if (!(error instanceof FunctionsHttpError)) throw new Unreachable();
     throw refusalIn(await response?.json()) ?? error;
+  });
+}
+
+export function callAuth(send: (auth: Client['auth']) => Promise<{ error: AuthError | null }>): Promise<void> {
+  return asSignedIn(async ({ auth }) => {
+    const { error } = await send(auth);
+    if (!error) return;
+    throw error.code === 'bad_jwt' || isAuthSessionMissingError(error) ? new TokenRejected() : inOurWords(error);
   });
 }

@@ -1,35 +1,50 @@
-import type { SignInDetails, SignUpDetails } from '@shikena/domain/credentials';
-import { Refused } from '@shikena/domain/refusal';
-import { isAuthRetryableFetchError, type AuthError, type Session } from '@supabase/supabase-js';
+import type { CodeRequest, SignInDetails, SignUpDetails } from '@shikena/domain/credentials';
+import { Explained } from '@shikena/domain/refusal';
+import type { AuthError } from '@supabase/supabase-js';
+import { EMAIL_TAKEN, inOurWords } from './authErrors';
 import { supabase } from './client';
-import { Unreachable } from './transport';
 
-const TOO_MANY_REQUESTS = 429;
+/** Signed in, or waiting for the code that confirms the email. */
+export type Admission = { userId: string } | 'code_sent';
 
-const WORDS_BY_CODE: Partial<Record<string, string>> = {
-  invalid_credentials: 'Wrong email or password',
-  user_already_exists: 'This email already has an account. Sign in instead.',
-};
-
-function inOurWords(error: AuthError): Error {
-  if (isAuthRetryableFetchError(error)) return new Unreachable();
-  if (error.status === TOO_MANY_REQUESTS) return new Refused({ code: 'too_many_requests' });
-  const message = WORDS_BY_CODE[error.code ?? ''];
-  return message ? new Refused({ code: 'invalid_request', message }) : error;
+/** That code still works. Only its wording tells this from the project's hourly limit on mail. */
+function isCodeJustSent({ code, message }: AuthError): boolean {
+  return code === 'over_email_send_rate_limit' && /after \d+ seconds/.test(message);
 }
 
-function userIdFrom({ data, error }: { data: { session: Session | null }; error: AuthError | null }): string {
+/** Ends the same way whether or not the address has an account. */
+export async function sendCode({ email, purpose }: CodeRequest): Promise<void> {
+  const { auth } = supabase();
+  // A sign-in code confirms an address too. Auth's `resend` sends nothing if a code was accepted and its reply lost.
+  const { error } = await (purpose === 'reset'
+    ? auth.resetPasswordForEmail(email)
+    : auth.signInWithOtp({ email, options: { shouldCreateUser: false } }));
+  const isUnknownAddress = error?.code === 'otp_disabled';
+  if (error && !isUnknownAddress && !isCodeJustSent(error)) throw inOurWords(error);
+}
+
+export async function signUp({ fullName, email, phone, password }: SignUpDetails): Promise<Admission> {
+  const options = { data: { full_name: fullName, phone } };
+  const { data, error } = await supabase().auth.signUp({ email, password, options });
+  if (error && !isCodeJustSent(error)) throw inOurWords(error);
+  // With confirmations on, Auth answers for a taken address with a made-up user, and sends no code.
+  if (data.user?.identities?.length === 0) throw new Explained(EMAIL_TAKEN);
+  return data.session ? { userId: data.session.user.id } : 'code_sent';
+}
+
+export async function signInWithPassword(details: SignInDetails): Promise<Admission> {
+  const { data, error } = await supabase().auth.signInWithPassword(details);
+  if (!error) return { userId: data.user.id };
+  if (error.code !== 'email_not_confirmed') throw inOurWords(error);
+  await sendCode({ email: details.email, purpose: 'signUp' });
+  return 'code_sent';
+}
+
+/** Gives the id of the user whom the code has signed in. */
+export async function signInWithCode({ email, purpose }: CodeRequest, code: string): Promise<string> {
+  const type = purpose === 'reset' ? 'recovery' : 'email';
+  const { data, error } = await supabase().auth.verifyOtp({ email, token: code, type });
   if (error) throw inOurWords(error);
-  if (!data.session) throw new Refused({ code: 'forbidden', message: 'Confirm your email, then sign in.' });
+  if (!data.session) throw new Error('Auth accepted a code without signing anyone in.');
   return data.session.user.id;
-}
-
-export async function signUp({ fullName, email, phone, password }: SignUpDetails): Promise<string> {
-  return userIdFrom(
-    await supabase().auth.signUp({ email, password, options: { data: { full_name: fullName, phone } } }),
-  );
-}
-
-export async function signInWithPassword(details: SignInDetails): Promise<string> {
-  return userIdFrom(await supabase().auth.signInWithPassword(details));
 }

@@ -46,6 +46,9 @@ function foreseenRefusal(draft: Draft, home: HomeSummary, lockedUntil: string | 
   if (profile.status !== 'active') return new Refused({ code: 'account_closing' });
   if (lockedUntil && Date.parse(lockedUntil) > now)
     return new Refused({ code: 'pin_locked', details: { lockedUntil } });
+  const cap = profile.spendingCap;
+  if (cap && Date.parse(cap.until) > now && cap.leftKobo < totalOf(draft.price))
+    return new Refused({ code: 'spending_capped', details: cap });
   if (balanceKobo < totalOf(draft.price))
     return new Refused({ code: 'insufficient_balance', details: { balanceKobo } });
   const earlier = earlierOrderFor(draft.item, transactions, now);
@@ -59,7 +62,13 @@ export function useCheckout(opened: Draft, home: HomeSummary): Checkout {
   const [key, setKey] = useState(randomId);
   const [draft, setDraft] = useState(opened);
   const [repeatConfirmed, setRepeatConfirmed] = useState(false);
-  const payment = useMutation({ mutationFn: sendPurchase });
+  const payment = useMutation({
+    mutationFn: sendPurchase,
+    onSuccess() {
+      // An order's reply does not say how much of a cap is left.
+      if (home.profile.spendingCap) void reloadHome();
+    },
+  });
   const checking = useIsFetching({ queryKey: outcomeQuery(key).queryKey }) > 0;
 
   const lockedUntil = usePinAttempts((attempts) => attempts.lockedUntil);
@@ -67,7 +76,7 @@ export function useCheckout(opened: Draft, home: HomeSummary): Checkout {
   const refused = payment.error instanceof Refused ? payment.error.refusal : undefined;
   const refusal = refused && [...DEAD_ENDS, 'repeat_purchase'].includes(refused.code) ? refused : foreseen;
 
-  // A kept balance or lock may be out of date, and must not be what stops a purchase.
+  // A kept balance, lock or cap may be out of date, and must not be what stops a purchase.
   const stoppedByMemory = !!foreseen && foreseen.code !== 'repeat_purchase' && payment.isIdle;
   useEffect(() => {
     if (stoppedByMemory) void reloadHome();

@@ -10,6 +10,7 @@ import { watchNetwork } from '../device/network';
 import { useSession } from '../stores/session';
 import { fontFiles } from '../theme/fontFiles';
 import { resumeAccount } from './account';
+import { lockAfterAbsence } from './appLock';
 
 function onNetworkChange(connected: boolean): void {
   // "Connected" may still mean no signal, so where there is a request to try, its reply decides.
@@ -19,6 +20,7 @@ function onNetworkChange(connected: boolean): void {
 }
 
 function onForegroundChange(inFront: boolean): void {
+  lockAfterAbsence(inFront);
   if (inFront) quickenPolling();
   focusManager.setFocused(inFront);
 }

@@ -1,11 +1,12 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useHomeKeptFresh } from '../hooks/useHome';
-import { useSession } from '../stores/session';
+import { useSetUpStep } from '../hooks/useSetUpStep';
+import { useDoor, useSession } from '../stores/session';
 import type { Colours } from '../theme/colours';
 import { useColours } from '../theme/useColours';
 import { purchaseScreens } from './purchaseScreens';
-import { firstPinScreen, signedOutScreens } from './signInScreens';
+import { securityScreens, setUpScreen, signedOutScreens, signedOutStart } from './signInScreens';
 import { Stack } from './stack';
 import { Tabs } from './Tabs';
 
@@ -31,15 +32,16 @@ function SignedOutStack(): ReactNode {
 }
 
 function SignedInStack(): ReactNode {
-  const lacksPin = useHomeKeptFresh().data?.profile.hasPin === false;
+  const step = useSetUpStep(useHomeKeptFresh().data?.profile);
   return (
     <Stack.Navigator screenOptions={OWN_HEADERS}>
-      {lacksPin ? (
-        firstPinScreen
+      {step ? (
+        setUpScreen(step)
       ) : (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           {purchaseScreens}
+          {securityScreens}
         </>
       )}
     </Stack.Navigator>
@@ -47,10 +49,16 @@ function SignedInStack(): ReactNode {
 }
 
 export function RootNavigator(): ReactNode {
-  const userId = useSession((session) => session.userId);
+  const entering = useDoor((door) => door.entering);
+  const userId = useSession((session) => (entering ? null : session.userId));
   return (
     // The key drops one user's routes, and the drafts in them, before the next signs in.
-    <NavigationContainer key={userId} theme={navigationTheme(useColours())} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={userId}
+      initialState={userId ? undefined : signedOutStart()}
+      theme={navigationTheme(useColours())}
+      documentTitle={{ enabled: false }}
+    >
       {userId ? <SignedInStack /> : <SignedOutStack />}
     </NavigationContainer>
   );

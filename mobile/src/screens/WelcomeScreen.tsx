@@ -8,7 +8,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { useSession } from '../stores/session';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
-  const endedByServer = useSession((session) => session.endedByServer);
+  const endedBecause = useSession((session) => session.endedBecause);
   return (
     <ScreenFrame
       header={<Brand />}
@@ -19,13 +19,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         </>
       }
     >
-      {endedByServer && (
-        <Callout
-          tone="warning"
-          title="You were signed out"
-          message="This phone was signed out from another device, or your password was changed."
-        />
-      )}
+      {endedBecause && <Callout tone="warning" title="You were signed out" message={endedBecause} />}
       <Promises />
     </ScreenFrame>
   );

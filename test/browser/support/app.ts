@@ -22,11 +22,15 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
 
+/** Fills fields by their labels, then presses the button. */
+export async function sendForm(page: Page, texts: Record<string, string>, buttonName: string): Promise<void> {
+  for (const [label, text] of Object.entries(texts)) await field(page, label).fill(text);
+  await button(page, buttonName).click();
+}
+
 export async function signIn(page: Page, { email, password }: Pick<Customer, 'email' | 'password'>): Promise<void> {
   await button(page, 'Sign in').click();
-  await field(page, 'Email').fill(email);
-  await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
+  await sendForm(page, { Email: email, Password: password }, 'Sign in');
   await expect(shown(page, 'Wallet balance')).toBeVisible();
 }
 

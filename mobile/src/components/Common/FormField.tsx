@@ -1,7 +1,9 @@
+import { SHORTEST_PASSWORD } from '@shikena/domain/credentials';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { usePrivateScreen } from '../../hooks/usePrivateScreen';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 
@@ -34,10 +36,12 @@ export function EmailField<Typed extends FieldValues, Parsed>(
 }
 
 export function PasswordField<Typed extends FieldValues, Parsed>(props: FormFieldProps<Typed, Parsed>): ReactNode {
+  usePrivateScreen();
   const [shown, setShown] = useState(false);
   return (
     <FormField
       secureTextEntry={!shown}
+      autoComplete="current-password"
       autoCapitalize="none"
       trailing={
         <IconButton
@@ -50,6 +54,10 @@ export function PasswordField<Typed extends FieldValues, Parsed>(props: FormFiel
       {...props}
     />
   );
+}
+
+export function NewPasswordField<Typed extends FieldValues, Parsed>(props: FormFieldProps<Typed, Parsed>): ReactNode {
+  return <PasswordField autoComplete="new-password" hint={`At least ${SHORTEST_PASSWORD} characters`} {...props} />;
 }
 
 /** Makes the keyboard's Enter key move on to the next field. */

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { Switch, View } from 'react-native';
 import type { Tone } from '../../theme/colours';
-import { size, space } from '../../theme/tokens';
+import { palette, size, space } from '../../theme/tokens';
 import { themedStyles, useColours } from '../../theme/useColours';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -45,8 +46,22 @@ export function MenuRow({ icon, tone, title, subtitle, trailing, ...tappable }: 
   );
 }
 
+type SwitchProps = Pick<RowProps, 'icon' | 'title' | 'subtitle'> & { on: boolean; onSwitch: (on: boolean) => void };
+
+/** The whole row is the control, so the switch in it only shows the state. */
+export function MenuSwitch({ on, onSwitch, ...row }: SwitchProps): ReactNode {
+  const { action, inputEdge } = useColours();
+  const state = (
+    <View aria-hidden style={useStyles().untouchable}>
+      <Switch value={on} thumbColor={palette.white} trackColor={{ true: action, false: inputEdge }} />
+    </View>
+  );
+  return <MenuRow {...row} role="switch" aria-checked={on} onPress={() => onSwitch(!on)} trailing={state} />;
+}
+
 const useStyles = themedStyles((colours) => ({
   menu: { gap: 0, padding: 0 },
+  untouchable: { pointerEvents: 'none' },
   // The card clips the first row's rule, which leaves rules only between rows.
   row: { marginTop: -1, padding: space.md, borderTopColor: colours.edge, borderTopWidth: 1 },
 }));

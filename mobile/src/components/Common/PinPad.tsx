@@ -2,6 +2,7 @@ import { PIN_LENGTH } from '@shikena/domain/pin';
 import Delete from 'lucide-react-native/icons/delete';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { usePrivateScreen } from '../../hooks/usePrivateScreen';
 import { radius, space } from '../../theme/tokens';
 import { themedStyles, useColours } from '../../theme/useColours';
 import { AppText } from './AppText';
@@ -20,6 +21,7 @@ type Props = {
 
 /** Our own keypad, so that no keyboard app sees the PIN. The last digit submits it. */
 export function PinPad({ prompt, error, onComplete }: Props): ReactNode {
+  usePrivateScreen();
   const styles = useStyles();
   const colours = useColours();
   // A ref, so that taps quicker than a slow phone's renders all count.

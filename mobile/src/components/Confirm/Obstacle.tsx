@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatNairaShort } from '@shikena/domain/money';
 import type { Refusal } from '@shikena/domain/refusal';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useNow';
-import { agoText, momentText, timeText } from '../../wording/dates';
+import { agoText } from '../../wording/dates';
 import { Button } from '../Common/Button';
 import { Callout } from '../Common/Callout';
-
-const A_MINUTE_MS = 60_000;
+import { PinLockCallout, SpendingCapCallout } from '../SignIn/SpendingLimits';
 
 type Props = { refusal: Refusal; totalKobo: number; onConfirmRepeat: () => void };
 
@@ -44,30 +42,17 @@ export function Obstacle({ refusal, totalKobo, onConfirmRepeat }: Props): ReactN
           {goBack}
         </>
       );
-    case 'pin_locked': {
-      // Rounded up, so that the lock has really ended at the time shown.
-      const until = timeText(Math.ceil(Date.parse(refusal.details.lockedUntil) / A_MINUTE_MS) * A_MINUTE_MS);
+    case 'pin_locked':
       return (
         <>
-          <Callout
-            tone="danger"
-            icon={Lock}
-            title={`Purchases are locked until ${until}`}
-            message="The PIN was wrong 5 times. Your money is safe."
-          />
+          <PinLockCallout lockedUntil={refusal.details.lockedUntil} />
           {goBack}
         </>
       );
-    }
     case 'spending_capped':
       return (
         <>
-          <Callout
-            tone="warning"
-            icon={Lock}
-            title={`You can spend ${formatNairaShort(refusal.details.leftKobo)} more for now`}
-            message={`${refusal.message} The limit ends: ${momentText(refusal.details.until)}.`}
-          />
+          <SpendingCapCallout cap={refusal.details} />
           {goBack}
         </>
       );

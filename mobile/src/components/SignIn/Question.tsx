@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { AppText } from '../Common/AppText';
+import { Button } from '../Common/Button';
+import { Sheet } from '../Common/Sheet';
+import { Submit } from './Submit';
+
+export type Opener = (ask: () => void) => ReactNode;
+
+type Props = { opener: Opener; title: string; message: string; yes: string; no: string; act: () => Promise<void> };
+
+/** A control whose action is asked about first. The sheet stays open until that action has worked. */
+export function Question({ opener, title, message, yes, no, act }: Props): ReactNode {
+  const [asking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
+  const acting = useMutation({ mutationFn: () => act(), onSuccess: close });
+
+  function ask(): void {
+    acting.reset();
+    setAsking(true);
+  }
+
+  return (
+    <>
+      {opener(ask)}
+      {asking && (
+        <Sheet title={title} onClose={close}>
+          <AppText ink="muted">{message}</AppText>
+          <Submit label={yes} sending={acting} onPress={acting.mutate} />
+          <Button look="outline" label={no} onPress={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}

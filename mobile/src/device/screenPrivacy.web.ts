@@ -1,0 +1,4 @@
+/** A page cannot stop a screenshot. */
+export function holdScreenPrivate(): () => void {
+  return () => {};
+}

@@ -1,0 +1,42 @@
+import type { CodeRequest } from '@shikena/domain/credentials';
+import { Refused } from '@shikena/domain/refusal';
+import { counted } from './counted';
+import { dayText, timeText } from './dates';
+import { problemText } from './problems';
+
+const A_MINUTE_MS = 60_000;
+
+export const PASSWORD_CHANGED = 'Password changed. Your other devices are signed out.';
+
+export const CODE_TITLES: Record<CodeRequest['purpose'], string> = {
+  signUp: 'Confirm your email',
+  signIn: 'Sign in with a code',
+  reset: 'Reset your password',
+};
+
+/** Rounded up, so that a lock has really ended at the time shown. */
+function nextMinute(instant: string): number {
+  return Math.ceil(Date.parse(instant) / A_MINUTE_MS) * A_MINUTE_MS;
+}
+
+export function lockEndText(lockedUntil: string): string {
+  return timeText(nextMinute(lockedUntil));
+}
+
+/** `2:05 PM tomorrow`. */
+export function capEndText(until: string): string {
+  return `${lockEndText(until)} ${dayText(nextMinute(until)).toLowerCase()}`;
+}
+
+/** Adds to a refused password how many tries are left, or when the lock ends. */
+export function signInProblemText(error: Error): string {
+  const refusal = error instanceof Refused ? error.refusal : undefined;
+  switch (refusal?.code) {
+    case 'wrong_password':
+      return `Wrong password. ${counted(refusal.details.triesLeft, 'try', 'tries')} left.`;
+    case 'password_locked':
+      return `Too many wrong passwords. Try again at ${lockEndText(refusal.details.lockedUntil)}.`;
+    default:
+      return problemText(error);
+  }
+}
