@@ -8,7 +8,7 @@ import { inspect, inspectAt } from './support/inspect.ts';
 import { breakServer, holdRequests, loseReplies } from './support/signal.ts';
 
 const MARKUP = '<img src="x" alt="picture"> <b>Where</b> is my data?';
-const QUEUE = '**/rpc/ticket_queue';
+const QUEUES = '**/rpc/*_queue';
 
 test.use({ viewport: DESK });
 
@@ -65,19 +65,21 @@ test('a reply that is too long or goes unanswered stays in its field, and is sen
   expect((await threadNow(customer, ticket)).messages).toHaveLength(2);
 });
 
-test('the queue loads, fails and is empty, each with a next step @console @a11y', async ({ page }) => {
-  await breakServer(page, QUEUE);
-  const release = await holdRequests(page, QUEUE);
+test('a queue loads, fails and is empty, each with a next step @console @a11y', async ({ page }) => {
+  await breakServer(page, QUEUES);
+  const release = await holdRequests(page, QUEUES);
   await openConsole(page);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await inspect(page, 'console-loading');
 
   await release();
   await inspectAt(page, 'This did not load', 'console-failing');
-  // Other tests' tickets are in the real one.
-  await page.route(QUEUE, (route) => route.fulfill({ json: { rows: [] } }));
+  // Other tests' rows are in the real ones.
+  await page.route(QUEUES, (route) => route.fulfill({ json: { rows: [] } }));
   await button(page, 'Try again').click();
   await inspectAt(page, 'No waiting tickets', 'console-empty');
+  await link(page, 'Needs attention').click();
+  await inspectAt(page, 'Nothing needs attention', 'console-attention-empty');
 
   await page.evaluate(() => (location.hash = '/tickets/cut-short'));
   await expect(shown(page, 'We could not find that.')).toBeVisible();
