@@ -6,7 +6,7 @@ import { replyViolations } from './audit/replies.ts';
 import { Crowd } from './crowd.ts';
 import { refundDeniedOrders } from './deniedOrders.ts';
 import { openMarket } from './market.ts';
-import { causeOutages } from './outages.ts';
+import { causeOutages, closeOtherConnections } from './outages.ts';
 import { finishOpenOrders, requeryAlongside } from './requeries.ts';
 import { settingsFrom } from './settings.ts';
 import { summaryOf } from './summary.ts';
@@ -41,5 +41,5 @@ try {
   console.log(JSON.stringify({ seed, clients, restarts, agentRefunds, ...counts }));
   process.exitCode = violations.length > 0 ? 1 : 0;
 } finally {
-  await stack.stop();
+  await closeOtherConnections().finally(stack.stop);
 }
