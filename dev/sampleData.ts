@@ -5,6 +5,7 @@ import type { Network } from '@shikena/domain/phone';
 import { FAILING_PHONE } from '../test/fakes/vendor/specialNumbers.ts';
 import { accepted } from '../test/support/client.ts';
 import { newCustomer, signInCustomer, type Customer } from '../test/support/customer.ts';
+import { savedDecoder } from '../test/support/decoders.ts';
 import { sql } from '../test/support/sql.ts';
 import { dataFolderOf } from './stack/projectCopy.ts';
 import { SAMPLE_CUSTOMER } from './testLogins.ts';
@@ -20,6 +21,7 @@ export async function provideSampleData(): Promise<void> {
 
 async function makeSampleCustomer(): Promise<void> {
   const customer = await newCustomer({ ...SAMPLE_CUSTOMER, balanceKobo: 50_000_00 });
+  await savedDecoder(customer, { provider: 'gotv', number: '7012345678', nickname: 'Mum’s house', dueInDays: 2 });
   await buyAirtime(customer, 'mtn', FAILING_PHONE, 200_00);
   await buyAirtime(customer, 'glo', '08051234567', 500_00);
   await buyMonthOfData(customer);

@@ -7,6 +7,7 @@ create table private.verifications (
   product_code text,
   number text not null,
   details jsonb not null,
+  created_at timestamptz not null default now(),
   expires_at timestamptz not null default now() + interval '30 minutes'
 );
 
@@ -30,15 +31,24 @@ language plpgsql security definer set search_path = '' as $$
 declare
   customer_id constant uuid := private.user_of_session(p_session_id);
   verification_id uuid;
+  saved jsonb;
 begin
-  delete from private.verifications where user_id = customer_id and expires_at < now();
+  if p_request ->> 'category' = 'tv' then
+    p_details := p_details || jsonb_build_object('renewal', private.renewal_terms(p_request ->> 'provider', p_details));
+    saved := private.refresh_saved_decoder(customer_id, p_request, p_details);
+  end if;
+
+  -- An open order still needs to know what its decoder's due date was before it.
+  delete from private.verifications where user_id = customer_id and expires_at < now() and number not in (
+    select recipient from public.orders where user_id = customer_id and status in ('processing', 'pending')
+  );
   insert into private.verifications (user_id, category, provider, product_code, number, details)
   values (
     customer_id, (p_request ->> 'category')::public.category, p_request ->> 'provider',
     p_request ->> 'productCode', p_request ->> 'number', p_details
   )
   returning id into verification_id;
-  return p_details || jsonb_build_object('id', verification_id);
+  return jsonb_strip_nulls(p_details || jsonb_build_object('id', verification_id, 'saved', saved));
 end $$;
 
 grant execute on function public.admit_verification, public.record_verification to service_role;

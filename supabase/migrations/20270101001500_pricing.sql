@@ -19,10 +19,16 @@ begin
     and (v.category, v.provider, v.number) = (product.category, product.provider, item ->> 'recipient')
     and coalesce(v.product_code, product.code) = product.code;
 
+  -- A renewal is sold under the name and period of the bouquet that it renews.
+  if product.pricing = 'renewal' then
+    product.name := coalesce(verified #>> '{renewal,productName}', product.name);
+    product.validity_days := verified #>> '{renewal,validityDays}';
+  end if;
+
   wanted.user_id := customer.id;
   wanted.recipient := coalesce(item ->> 'recipient', customer.phone);
   wanted.customer_name := verified ->> 'customerName';
-  wanted.product_name := coalesce(case when product.pricing = 'renewal' then verified ->> 'bouquet' end, product.name);
+  wanted.product_name := product.name;
   wanted.quantity := coalesce((item ->> 'quantity')::integer, 1);
   wanted.amount_kobo := wanted.quantity * case product.pricing
     when 'fixed' then product.price_kobo

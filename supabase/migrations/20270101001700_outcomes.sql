@@ -48,6 +48,7 @@ begin
   if o.category in ('airtime', 'data') then
     perform private.remember_recipient(o);
   elsif o.category = 'tv' then
+    perform private.save_decoder(o);
     perform private.forget_outdated_renewals(o);
   end if;
   perform private.notify(

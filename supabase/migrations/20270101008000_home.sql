@@ -28,6 +28,7 @@ begin
       select jsonb_build_object('phone', phone, 'network', network) from public.recent_numbers
       where user_id = customer_id order by last_used_at desc
     ),
+    'decoders', private.own_decoders(),
     'feesKobo', (select jsonb_object_agg(category, fee_kobo) from public.fees)
   );
 end $$;

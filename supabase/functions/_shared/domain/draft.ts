@@ -6,6 +6,9 @@ type Names = Pick<OrderReceipt, 'providerName' | 'productName' | 'customerName' 
 /** What a service's form hands to Confirm: the item to send, and what to show of it. */
 export type Draft = Names & { item: OrderItem; price: Price };
 
+/** A draft before its fee is added. */
+export type Choice = Names & { item: OrderItem; amountKobo: number };
+
 /** What a draft and a receipt have in common, so that both are described by the same code. */
 export type Purchase = Names &
   Price &
@@ -23,13 +26,19 @@ export function repeatOf(receipt: Receipt): Draft | null {
   return item ? { item, price: priceToday, providerName, productName, validityDays } : null;
 }
 
-function isOrderFor(item: OrderItem, receipt: Receipt): receipt is OrderReceipt {
+function sharesRecipient(item: OrderItem, receipt: Receipt): receipt is OrderReceipt {
   return (
     receipt.kind === 'order' &&
     receipt.category === item.category &&
     receipt.provider === item.provider &&
+    receipt.recipient === (item.recipient ?? receipt.recipient)
+  );
+}
+
+function isOrderFor(item: OrderItem, receipt: Receipt): boolean {
+  return (
+    sharesRecipient(item, receipt) &&
     receipt.productCode === item.productCode &&
-    receipt.recipient === (item.recipient ?? receipt.recipient) &&
     (!('amountKobo' in item) || receipt.amountKobo === item.amountKobo)
   );
 }
@@ -46,7 +55,11 @@ export function repeatsAmong(transactions: Receipt[]): Draft[] {
 /** Lets Confirm ask before the PIN is typed. The server, which sees every order, has the last word. */
 export function earlierOrderFor(item: OrderItem, transactions: Receipt[], now: number): Receipt | undefined {
   const isRecent = ({ createdAt }: Receipt): boolean => now - Date.parse(createdAt) < REPEAT_WINDOW_SECONDS * 1000;
-  return transactions.find(
-    (receipt) => isOrderFor(item, receipt) && (isOpen(receipt) || (receipt.status === 'success' && isRecent(receipt))),
+  // A decoder's pending payment counts whatever bouquet it was for.
+  const clashesWhileOpen = item.category === 'tv' ? sharesRecipient : isOrderFor;
+  return transactions.find((receipt) =>
+    isOpen(receipt)
+      ? clashesWhileOpen(item, receipt)
+      : receipt.status === 'success' && isRecent(receipt) && isOrderFor(item, receipt),
   );
 }

@@ -1,4 +1,5 @@
 import type { Category } from './catalogue.ts';
+import type { SavedDecoder } from './decoders.ts';
 import type { Network } from './phone.ts';
 import type { Profile } from './profile.ts';
 import type { Receipt } from './receipt.ts';
@@ -13,6 +14,8 @@ export type HomeSummary = {
   /** The latest five, newest first. */
   transactions: Receipt[];
   recentNumbers: RecentNumber[];
+  /** At most ten, soonest due first. */
+  decoders: SavedDecoder[];
   feesKobo: Record<Category, number>;
 };
 

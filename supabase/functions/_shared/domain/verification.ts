@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { parseAccountNumber, parseProfileCode } from './accountNumber.ts';
+import type { Decoder, SavedDecoder } from './decoders.ts';
 import { codeSchema } from './order.ts';
 import { parsedBy } from './parsed.ts';
 
@@ -16,6 +17,15 @@ export const verifyRequestSchema = z.discriminatedUnion('category', [
 ]);
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 
+type Numberless<Request> = Request extends VerifyRequest ? Omit<Request, 'number'> : never;
+
+/** Where a number is looked up. */
+export type VerifyScope = Numberless<VerifyRequest>;
+
+export function decoderRequest({ provider, number }: Decoder): VerifyRequest {
+  return { category: 'tv', provider, number };
+}
+
 /** What a vendor knows of a decoder, meter or JAMB profile. Any detail may be missing, even the name. */
 export const accountDetailsSchema = z.object({
   customerName: z.string().optional(),
@@ -30,4 +40,12 @@ export const accountDetailsSchema = z.object({
 });
 export type AccountDetails = z.infer<typeof accountDetailsSchema>;
 
-export type Verification = AccountDetails & { id: string };
+export type ProductTerms = { productCode: string; productName: string; validityDays?: number };
+
+export type Verification = AccountDetails & {
+  id: string;
+  /** What to order to renew a decoder for `renewalKobo`. */
+  renewal?: ProductTerms;
+  /** Where the decoder is a saved one. Show its standing, which allows for a payment that the vendor has yet to show. */
+  saved?: SavedDecoder;
+};
