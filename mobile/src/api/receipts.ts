@@ -1,9 +1,11 @@
+import { withPayment } from '@shikena/domain/decoders';
 import { withLatest } from '@shikena/domain/home';
 import type { Receipt, ReceiptReply } from '@shikena/domain/receipt';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { callDatabase } from './calls';
 import { amendHome, reloadHome } from './home';
 import { queryClient } from './queryClient';
+import { outdateVerifications } from './verification';
 
 /** Lists that a new or settled transaction changes have keys that start with this. */
 export const ACTIVITY = 'activity';
@@ -18,8 +20,10 @@ export function takeReceipt({ receipt, balanceKobo }: { receipt: Receipt; balanc
   amendHome((home) => ({
     balanceKobo: balanceKobo ?? home.balanceKobo,
     transactions: withLatest(home.transactions, receipt),
+    decoders: withPayment(home.decoders, receipt),
   }));
   void reloadHome();
+  void outdateVerifications();
   void queryClient.invalidateQueries({ queryKey: [ACTIVITY] });
 }
 

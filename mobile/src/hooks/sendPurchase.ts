@@ -5,6 +5,7 @@ import { catalogueQuery } from '../api/catalogue';
 import { amendHome, reloadHome } from '../api/home';
 import { createOrder, outcomeQuery, type Outcome } from '../api/orders';
 import { queryClient } from '../api/queryClient';
+import { verifyAfresh } from '../api/verification';
 import { notePinLock, notePinTriesLeft } from '../stores/pinAttempts';
 import { forgetUnfinished, keepUnfinished } from '../stores/unfinishedPurchases';
 
@@ -22,6 +23,9 @@ function learnFrom(refusal: Refusal, draft: Draft): void {
       return amendHome(() => refusal.details);
     case 'repeat_purchase':
       return notePinTriesLeft(null);
+    case 'verification_required':
+      notePinTriesLeft(null);
+      return void verifyAfresh();
     case 'price_changed':
     case 'product_unavailable':
       notePinTriesLeft(null);

@@ -9,6 +9,8 @@ export function useOpenNotice(): (notice: Pick<Notice, 'id' | 'kind' | 'subjectI
   const reading = useMutation({ mutationFn: readNotices });
   return ({ id, kind, subjectId, read }) => {
     if (!read) reading.mutate(id);
-    if (subjectId && (kind === 'order' || kind === 'funding')) navigation.navigate('Receipt', { id: subjectId });
+    if (!subjectId) return;
+    if (kind === 'order' || kind === 'funding') navigation.navigate('Receipt', { id: subjectId });
+    if (kind === 'decoder') navigation.navigate('Decoder', { id: subjectId });
   };
 }

@@ -3,8 +3,10 @@ import { Awaiting } from '../components/Common/Awaiting';
 import { ScreenFrame } from '../components/Common/ScreenFrame';
 import { BalanceCard } from '../components/Home/BalanceCard';
 import { BuyAgain } from '../components/Home/BuyAgain';
+import { DueDecoders } from '../components/Home/DueDecoders';
 import { HomeHeader } from '../components/Home/HomeHeader';
 import { LatestTransactions } from '../components/Home/LatestTransactions';
+import { SavedDecodersLink } from '../components/Home/SavedDecodersLink';
 import { ServiceTiles } from '../components/Home/ServiceTiles';
 import { StaleWarning } from '../components/Home/StaleWarning';
 import { UnfinishedPurchases } from '../components/Home/UnfinishedPurchases';
@@ -22,7 +24,9 @@ export function HomeScreen(): ReactNode {
       <ServiceTiles disabled={!ready} />
       {home.data ? (
         <>
+          <DueDecoders decoders={home.data.decoders} disabled={!ready} />
           <BuyAgain transactions={home.data.transactions} disabled={!ready} />
+          <SavedDecodersLink decoders={home.data.decoders} />
           <LatestTransactions transactions={home.data.transactions} />
         </>
       ) : (

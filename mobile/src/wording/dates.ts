@@ -14,6 +14,11 @@ export function dateText(instant: Instant): string {
   return format(lagosClock(instant), 'd MMM yyyy');
 }
 
+/** `7 Jan`. */
+export function shortDateText(instant: Instant): string {
+  return format(lagosClock(instant), 'd MMM');
+}
+
 /** `Today`, `Yesterday` or `5 Jan 2027`. */
 export function dayText(instant: Instant): string {
   const daysAgo = daysBetween(lagosDay(instant), lagosDay(Date.now()));
@@ -27,7 +32,7 @@ export function momentText(instant: Instant): string {
 
 /** The time for today, and the day for anything older: what fits in a row. */
 export function briefMomentText(instant: Instant): string {
-  return lagosDay(instant) === lagosDay(Date.now()) ? timeText(instant) : format(lagosClock(instant), 'd MMM');
+  return lagosDay(instant) === lagosDay(Date.now()) ? timeText(instant) : shortDateText(instant);
 }
 
 export function agoText(instant: string, now: number): string {

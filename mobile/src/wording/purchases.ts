@@ -18,7 +18,8 @@ function withProvider({ providerName, productName }: Purchase): string {
   return productName.startsWith(providerName) ? productName : `${providerName} ${productName}`;
 }
 
-function periodText({ validityDays = 30, quantity }: Purchase): string {
+function periodText({ validityDays, quantity }: Purchase): string {
+  if (!validityDays) return counted(quantity, 'billing period');
   if (validityDays < 28) return counted(validityDays * quantity, 'day');
   return counted(Math.round(validityDays / 30) * quantity, 'month');
 }

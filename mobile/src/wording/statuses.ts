@@ -4,7 +4,7 @@ import type { Tone } from '../theme/colours';
 import { timeText } from './dates';
 import { SERVICE_WORDS } from './purchases';
 
-type Status = { word: string; tone: Tone };
+export type Status = { word: string; tone: Tone };
 type News = { headline: string; explanation?: string };
 
 const STATUSES: Record<Receipt['status'], Status> = {

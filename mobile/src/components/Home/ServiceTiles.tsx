@@ -15,6 +15,7 @@ export function ServiceTiles({ disabled }: { disabled: boolean }): ReactNode {
   const tiles: Tile[] = [
     { label: 'Airtime', look: SERVICE_LOOKS.airtime, open: () => navigate('Airtime') },
     { label: 'Data', look: SERVICE_LOOKS.data, open: () => navigate('Data') },
+    { label: 'TV', look: SERVICE_LOOKS.tv, open: () => navigate('Tv') },
   ];
   return (
     <Row wrap gap="sm">
