@@ -40,7 +40,8 @@ export const signUpSchema = z.object({
   fullName: z
     .string()
     .transform((name) => name.normalize('NFC').replace(/\s+/g, ' ').trim())
-    .pipe(z.string().min(1, 'Enter your full name.').max(LONGEST_NAME, `Use at most ${LONGEST_NAME} characters.`)),
+    .pipe(z.string().max(LONGEST_NAME, `Use at most ${LONGEST_NAME} characters.`))
+    .refine((name) => visibleText(name) !== '', 'Enter your full name.'),
   email: emailSchema,
   phone: parsedBy(parsePhone),
   password: newPasswordSchema,
