@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import Bugsnag from '@bugsnag/expo';
-import { configure as configureNetInfo } from '@react-native-community/netinfo';
+import { addEventListener as watchConnection, configure as configureNetInfo } from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { amendHome } from '../../mobile/src/api/home';
 import { reportCrash, startCrashReports } from '../../mobile/src/device/crashReports';
@@ -22,7 +22,11 @@ beforeAll(async () => {
   Object.assign(jest.requireMock('expo-secure-store'), { getItem: () => null, setItem: () => {} });
   Object.assign(jest.requireMock('expo-crypto'), { CryptoDigestAlgorithm: {}, digestStringAsync: async () => 'sum' });
 });
-afterAll(() => void bugsnag.close());
+afterAll(() => {
+  bugsnag.close();
+  // Bugsnag's retry timer stops only when the connection goes.
+  for (const [listener] of watchConnection.mock.calls) listener({ isConnected: false });
+});
 
 async function crashHomeAndGoOn() {
   act(() => amendHome(({ profile }) => ({ profile: { ...profile, fullName: null } })));
