@@ -15,13 +15,13 @@ export function SecuritySection(): ReactNode {
         <MenuRow
           icon={KeyRound}
           title="Change password"
-          subtitle="The one that you sign in with"
+          subtitle="What you sign in with"
           onPress={() => navigation.navigate('PasswordChange')}
         />
         <MenuRow
           icon={LockKeyhole}
           title="Reset PIN"
-          subtitle="The 4 digits that you pay with"
+          subtitle="The 4 digits you pay with"
           onPress={() => navigation.navigate('ResetPin')}
         />
         <AppLockRow />
