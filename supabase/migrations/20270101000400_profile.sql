@@ -91,7 +91,11 @@ begin
       'hasPin', pin_hash is not null,
       'pinSalt', pin_salt,
       'pinLockedUntil', case when pin_locked_until > now() then pin_locked_until end,
-      'spendingCap', private.spending_cap(u)
+      'spendingCap', private.spending_cap(u),
+      'deletion', (
+        select jsonb_build_object('dueAt', due_at, 'claimReference', claim_reference)
+        from private.deletion_requests where user_id = u.id
+      )
     ))
     from public.users u where id = customer_id
   );

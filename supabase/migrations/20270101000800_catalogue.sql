@@ -108,7 +108,7 @@ begin
         'code', p.code, 'name', p.name, 'pricing', p.pricing, 'priceKobo', p.price_kobo,
         'validityDays', p.validity_days, 'maxQuantity', nullif(p.max_quantity, 1),
         'needsVerification', nullif(p.needs_verification, false), 'delivers', p.delivers
-      ) order by p.price_kobo, p.code)
+      ) order by p.price_kobo, p.delivers, p.code)
     ))
     from public.providers v join public.products p on (p.category, p.provider) = (v.category, v.code)
     where v.category = p_category and p.active

@@ -7,13 +7,18 @@ const DEADLINE_MS = 10_000;
 
 const secretKeys: { default: string } = JSON.parse(setting('SUPABASE_SECRET_KEYS'));
 
-export const serviceClient: SupabaseClient<Database> = createClient(setting('SUPABASE_URL'), secretKeys.default, {
-  auth: { persistSession: false, autoRefreshToken: false },
-  global: {
-    fetch: (url, options?: RequestInit) =>
-      fetch(url, { ...options, signal: options?.signal ?? AbortSignal.timeout(DEADLINE_MS) }),
-  },
-});
+export function newServiceClient(headers: Record<string, string> = {}): SupabaseClient<Database> {
+  return createClient(setting('SUPABASE_URL'), secretKeys.default, {
+    auth: { persistSession: false, autoRefreshToken: false },
+    global: {
+      headers,
+      fetch: (url, options?: RequestInit) =>
+        fetch(url, { ...options, signal: options?.signal ?? AbortSignal.timeout(DEADLINE_MS) }),
+    },
+  });
+}
+
+export const serviceClient: SupabaseClient<Database> = newServiceClient();
 
 export async function callDatabase<Answer = void>(...[name, args]: DatabaseCall): Promise<Answer> {
   return answerOf<Answer>(await serviceClient.rpc(name, args));

@@ -1,23 +1,14 @@
-import { createClient } from '@supabase/supabase-js';
-import { callDatabase } from './database.ts';
+import { callDatabase, newServiceClient } from './database.ts';
 import type { SignInDetails } from './domain/credentials.ts';
 import { Refused } from './domain/refusal.ts';
-import { setting } from './settings.ts';
 
-const DEADLINE_MS = 10_000;
 const TOO_MANY_REQUESTS = 429;
 
 /** Signs in on a throw-away client, and out again. Any answer but yes or no is given as an error. */
 async function askAuth(details: SignInDetails, request: Request): Promise<boolean | Error> {
   const callerAddress = request.headers.get('x-forwarded-for');
-  const { auth } = createClient(setting('SUPABASE_URL'), JSON.parse(setting('SUPABASE_SECRET_KEYS')).default, {
-    auth: { persistSession: false, autoRefreshToken: false },
-    global: {
-      // Auth limits sign-ins by address, and all customers would otherwise share ours.
-      headers: callerAddress ? { 'sb-forwarded-for': callerAddress } : {},
-      fetch: (url, options) => fetch(url, { ...options, signal: AbortSignal.timeout(DEADLINE_MS) }),
-    },
-  });
+  // Auth limits sign-ins by address, and all customers would otherwise share ours.
+  const { auth } = newServiceClient(callerAddress ? { 'sb-forwarded-for': callerAddress } : {});
   const { error } = await auth.signInWithPassword(details);
   if (error?.code === 'invalid_credentials') return false;
   if (error) return error.status === TOO_MANY_REQUESTS ? new Refused({ code: 'too_many_requests' }) : error;

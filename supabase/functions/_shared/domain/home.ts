@@ -2,7 +2,7 @@ import type { Category } from './catalogue.ts';
 import type { SavedDecoder } from './decoders.ts';
 import type { Network } from './phone.ts';
 import type { Profile } from './profile.ts';
-import type { Receipt } from './receipt.ts';
+import { asListed, type Receipt } from './receipt.ts';
 
 export type RecentNumber = { phone: string; network: Network };
 
@@ -21,10 +21,9 @@ export type HomeSummary = {
 
 const TRANSACTIONS_SHOWN = 5;
 
-/** Home's list with one receipt added or brought up to date. Lists never carry exam PINs. */
+/** Home's list with one receipt added or brought up to date. */
 export function withLatest(transactions: Receipt[], latest: Receipt): Receipt[] {
-  const listed = latest.kind === 'order' ? { ...latest, pins: undefined } : latest;
-  return [listed, ...transactions.filter(({ id }) => id !== latest.id)]
+  return [asListed(latest), ...transactions.filter(({ id }) => id !== latest.id)]
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
     .slice(0, TRANSACTIONS_SHOWN);
 }

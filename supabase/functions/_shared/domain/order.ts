@@ -13,6 +13,11 @@ export const MOST_EXAM_PINS = 5;
 /** Buying the same item for the same recipient again this soon takes an explicit yes. */
 export const REPEAT_WINDOW_SECONDS = 5 * 60;
 
+/** A meter may have a higher minimum of its own. */
+export function electricityRangeFor(meterMinimumKobo: number = 0): AmountRange {
+  return { ...ELECTRICITY_RANGE, minKobo: Math.max(ELECTRICITY_RANGE.minKobo, meterMinimumKobo) };
+}
+
 export const codeSchema = z.string().min(1).max(80);
 const verificationId = z.string().uuid();
 

@@ -1,6 +1,9 @@
 /** What may still be spent after a PIN reset that closely followed a new password or email. */
 export type SpendingCap = { leftKobo: number; until: string };
 
+/** The reference is how any balance is claimed, before the account is removed or after. */
+export type Deletion = { dueAt: string; claimReference: string };
+
 export type Profile = {
   id: string;
   fullName: string;
@@ -14,4 +17,5 @@ export type Profile = {
   pinSalt: string;
   pinLockedUntil?: string;
   spendingCap?: SpendingCap;
+  deletion?: Deletion;
 };

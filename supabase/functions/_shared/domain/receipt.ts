@@ -55,3 +55,13 @@ export function isOpen(receipt: Receipt): boolean {
 export function sumOf(receipt: Receipt): number {
   return receipt.kind === 'order' ? totalOf(receipt) : receipt.amountKobo;
 }
+
+/** True of a delivered exam order as a list or the phone's memory has it. */
+export function lacksPins(receipt: Receipt): boolean {
+  return receipt.kind === 'order' && receipt.category === 'exam' && receipt.status === 'success' && !receipt.pins;
+}
+
+/** Without its exam PINs, which go nowhere but the receipt's own screen. */
+export function asListed(receipt: Receipt): Receipt {
+  return receipt.kind === 'order' ? { ...receipt, pins: undefined } : receipt;
+}
