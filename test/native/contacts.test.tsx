@@ -83,7 +83,7 @@ test('signing out drops the book and stops watching it', async () => {
   await screen.findByText('Adaeze Okonkwo');
   expect(fakeContacts.listeners.size).toBe(1);
 
-  await act(() => leaveAccount({ endedByServer: false }));
+  await act(() => leaveAccount());
   await waitFor(() => expect(useContactsStore.getState().book).toEqual({ people: [], names: new Map() }));
   expect(fakeContacts.listeners.size).toBe(0);
 });

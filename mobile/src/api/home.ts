@@ -2,13 +2,20 @@ import type { HomeSummary } from '@shikena/domain/home';
 import { queryOptions } from '@tanstack/react-query';
 import { notePinLock } from '../stores/pinAttempts';
 import { callDatabase } from './calls';
+import { outdateActivity } from './pages';
 import { queryClient } from './queryClient';
+
+function signsOfActivity({ transactions, unreadCount }: HomeSummary): string {
+  return [unreadCount, ...transactions.map(({ id, status }) => id + status)].join();
+}
 
 export const homeQuery = queryOptions({
   queryKey: ['home'],
-  async queryFn(): Promise<HomeSummary> {
+  async queryFn({ queryKey }): Promise<HomeSummary> {
     const home = await callDatabase<HomeSummary>('home', {});
     notePinLock(home.profile.pinLockedUntil ?? null);
+    const known = queryClient.getQueryData<HomeSummary>(queryKey);
+    if (known && signsOfActivity(known) !== signsOfActivity(home)) outdateActivity();
     return home;
   },
   meta: { keptOffline: true },

@@ -1,14 +1,12 @@
 import { withPayment } from '@shikena/domain/decoders';
 import { withLatest } from '@shikena/domain/home';
-import type { Receipt, ReceiptReply } from '@shikena/domain/receipt';
+import { lacksPins, type Receipt, type ReceiptReply } from '@shikena/domain/receipt';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { callDatabase } from './calls';
 import { amendHome, reloadHome } from './home';
+import { outdateActivity } from './pages';
 import { queryClient } from './queryClient';
 import { outdateVerifications } from './verification';
-
-/** Lists that a new or settled transaction changes have keys that start with this. */
-export const ACTIVITY = 'activity';
 
 const AN_HOUR_MS = 60 * 60_000;
 
@@ -24,13 +22,11 @@ export function takeReceipt({ receipt, balanceKobo }: { receipt: Receipt; balanc
   }));
   void reloadHome();
   void outdateVerifications();
-  void queryClient.invalidateQueries({ queryKey: [ACTIVITY] });
+  outdateActivity();
 }
 
 function isComplete(receipt: Receipt | undefined): boolean {
-  if (receipt?.status === 'refunded') return true;
-  const lacksPins = receipt?.kind === 'order' && receipt.category === 'exam' && !receipt.pins;
-  return receipt?.status === 'success' && !lacksPins;
+  return receipt?.status === 'refunded' || (receipt?.status === 'success' && !lacksPins(receipt));
 }
 
 export function receiptQuery(id: string): UseQueryOptions<Receipt> {

@@ -9,7 +9,9 @@ export function useOpenNotice(): (notice: Pick<Notice, 'id' | 'kind' | 'subjectI
   const reading = useMutation({ mutationFn: readNotices });
   return ({ id, kind, subjectId, read }) => {
     if (!read) reading.mutate(id);
+    if (kind === 'security') navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
     if (!subjectId) return;
+    if (kind === 'ticket') navigation.navigate('Ticket', { id: subjectId });
     if (kind === 'order' || kind === 'funding') navigation.navigate('Receipt', { id: subjectId });
     if (kind === 'decoder') navigation.navigate('Decoder', { id: subjectId });
   };

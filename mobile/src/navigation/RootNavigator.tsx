@@ -8,6 +8,7 @@ import { useColours } from '../theme/useColours';
 import { purchaseScreens } from './purchaseScreens';
 import { securityScreens, setUpScreen, signedOutScreens, signedOutStart } from './signInScreens';
 import { Stack } from './stack';
+import { supportScreens } from './supportScreens';
 import { Tabs } from './Tabs';
 
 const OWN_HEADERS = { headerShown: false };
@@ -42,6 +43,7 @@ function SignedInStack(): ReactNode {
           <Stack.Screen name="Tabs" component={Tabs} />
           {purchaseScreens}
           {securityScreens}
+          {supportScreens}
         </>
       )}
     </Stack.Navigator>

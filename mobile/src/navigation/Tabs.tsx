@@ -1,15 +1,19 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { MyProfileScreen } from '../screens/MyProfileScreen';
+import { SupportScreen } from '../screens/SupportScreen';
 import { fonts, space } from '../theme/tokens';
 import { useColours } from '../theme/useColours';
 
-export type TabRoutes = { Home: undefined; Profile: undefined };
+export type TabRoutes = { Home: undefined; History: undefined; Support: undefined; Profile: undefined };
 
 const BAR_HEIGHT = 62;
 
@@ -35,6 +39,8 @@ export function Tabs(): ReactNode {
       }}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={withIcon(House)} />
+      <Tab.Screen name="History" component={HistoryScreen} options={withIcon(ReceiptText)} />
+      <Tab.Screen name="Support" component={SupportScreen} options={withIcon(MessageCircle)} />
       <Tab.Screen name="Profile" component={MyProfileScreen} options={withIcon(UserRound)} />
     </Tab.Navigator>
   );

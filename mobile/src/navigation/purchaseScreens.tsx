@@ -6,6 +6,8 @@ import { BouquetsScreen } from '../screens/BouquetsScreen';
 import { ConfirmScreen } from '../screens/ConfirmScreen';
 import { DataScreen } from '../screens/DataScreen';
 import { DecoderScreen } from '../screens/DecoderScreen';
+import { ElectricityScreen } from '../screens/ElectricityScreen';
+import { ExamPinsScreen } from '../screens/ExamPinsScreen';
 import { FundScreen } from '../screens/FundScreen';
 import { NewDecoderScreen } from '../screens/NewDecoderScreen';
 import { NoticesScreen } from '../screens/NoticesScreen';
@@ -22,6 +24,8 @@ export type PurchaseRoutes = {
   NewDecoder: undefined;
   Decoder: { id: string };
   Bouquets: { decoder: Decoder };
+  Electricity: undefined;
+  ExamPins: undefined;
   Confirm: { draft: Draft };
   /** `forOrder`: a funding that a Confirm, further down the stack, is waiting for. */
   Receipt: { id: string; justPaid?: boolean; forOrder?: boolean };
@@ -38,6 +42,8 @@ export const purchaseScreens: ReactElement = (
     <Stack.Screen name="NewDecoder" component={NewDecoderScreen} />
     <Stack.Screen name="Decoder" component={DecoderScreen} />
     <Stack.Screen name="Bouquets" component={BouquetsScreen} />
+    <Stack.Screen name="Electricity" component={ElectricityScreen} />
+    <Stack.Screen name="ExamPins" component={ExamPinsScreen} />
     <Stack.Screen name="Confirm" component={ConfirmScreen} />
     <Stack.Screen name="Receipt" component={ReceiptScreen} />
     <Stack.Screen name="ShareReceipt" component={ShareReceiptScreen} />

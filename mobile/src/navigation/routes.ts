@@ -2,9 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PurchaseRoutes } from './purchaseScreens';
 import type { SignInRoutes } from './signInScreens';
+import type { SupportRoutes } from './supportScreens';
 import type { TabRoutes } from './Tabs';
 
-export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & SignInRoutes & PurchaseRoutes;
+export type Routes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & SignInRoutes &
+  PurchaseRoutes &
+  SupportRoutes;
 
 export type Navigation = NativeStackNavigationProp<Routes>;
 

@@ -5,7 +5,7 @@ import { AppText } from '../components/Common/AppText';
 import { Card } from '../components/Common/Card';
 import { EmailField } from '../components/Common/FormField';
 import { ScreenFrame } from '../components/Common/ScreenFrame';
-import { Submit } from '../components/SignIn/Submit';
+import { Submit } from '../components/Common/Submit';
 import { SupportAddress } from '../components/SignIn/SupportAddress';
 import { requestCode } from '../hooks/gettingIn';
 import { unlessBusy } from '../hooks/sending';

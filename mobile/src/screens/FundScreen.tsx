@@ -4,10 +4,10 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { AmountField } from '../components/Common/AmountField';
-import { Button } from '../components/Common/Button';
-import { Callout, Problem } from '../components/Common/Callout';
+import { Callout } from '../components/Common/Callout';
 import { ScreenFrame } from '../components/Common/ScreenFrame';
 import { Segments } from '../components/Common/Segments';
+import { Submit } from '../components/Common/Submit';
 import { TransferFunding } from '../components/Funding/TransferFunding';
 import { useAmountForm } from '../hooks/useAmountForm';
 import { useCardFunding } from '../hooks/useFunding';
@@ -31,16 +31,7 @@ export function FundScreen({ route }: ScreenProps<'Fund'>): ReactNode {
       title="Fund wallet"
       footer={
         channel === 'card' && (
-          <>
-            <Problem error={card.error} />
-            <Button
-              icon={CreditCard}
-              label="Pay by card"
-              busy={card.isPending}
-              disabled={!online}
-              onPress={payByCard}
-            />
-          </>
+          <Submit icon={CreditCard} label="Pay by card" sending={card} disabled={!online} onPress={payByCard} />
         )
       }
     >

@@ -3,6 +3,7 @@ import { Awaiting } from '../components/Common/Awaiting';
 import { ScreenFrame } from '../components/Common/ScreenFrame';
 import { BalanceCard } from '../components/Home/BalanceCard';
 import { BuyAgain } from '../components/Home/BuyAgain';
+import { DeletionWarning } from '../components/Home/DeletionWarning';
 import { DueDecoders } from '../components/Home/DueDecoders';
 import { HomeHeader } from '../components/Home/HomeHeader';
 import { LatestTransactions } from '../components/Home/LatestTransactions';
@@ -16,10 +17,12 @@ import { useOnline } from '../hooks/useOnline';
 export function HomeScreen(): ReactNode {
   const home = useWatchedHome();
   const ready = useOnline() && home.data !== undefined;
+  const deletion = home.data?.profile.deletion;
   return (
     <ScreenFrame header={<HomeHeader home={home.data} />} onRefresh={home.refetch}>
       <StaleWarning home={home} />
-      <BalanceCard balanceKobo={home.data?.balanceKobo} canFund={ready} />
+      <DeletionWarning deletion={deletion} />
+      <BalanceCard balanceKobo={home.data?.balanceKobo} canFund={ready && !deletion} />
       <UnfinishedPurchases />
       <ServiceTiles disabled={!ready} />
       {home.data ? (

@@ -4,9 +4,9 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../components/Common/Button';
 import { Callout } from '../components/Common/Callout';
+import { Headline } from '../components/Common/Headline';
 import { Middle } from '../components/Common/Layout';
 import { ScreenFrame } from '../components/Common/ScreenFrame';
-import { Headline } from '../components/SignIn/Headline';
 import { WayOutHeader } from '../components/SignIn/WayOutHeader';
 import { unlock } from '../hooks/appLock';
 

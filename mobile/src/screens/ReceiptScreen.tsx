@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
+import { lacksPins } from '@shikena/domain/receipt';
 import { useEffect, type ReactNode } from 'react';
 import { Awaiting } from '../components/Common/Awaiting';
 import { Card } from '../components/Common/Card';
 import { FactList } from '../components/Common/FactList';
 import { ScreenFrame } from '../components/Common/ScreenFrame';
 import { toast } from '../components/Common/Toasts';
+import { Goods } from '../components/Receipt/Goods';
 import { ReceiptActions } from '../components/Receipt/ReceiptActions';
 import { ReceiptMenu } from '../components/Receipt/ReceiptMenu';
 import { Timeline } from '../components/Receipt/Timeline';
@@ -37,6 +39,8 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
       {receipt ? (
         <>
           <Verdict receipt={receipt} {...newsOf(receipt)} />
+          {receipt.kind === 'order' && <Goods order={receipt} />}
+          {lacksPins(receipt) && <Awaiting query={query} rows={1} />}
           {receipt.kind === 'order' && <Timeline order={receipt} />}
           <Card>
             <FactList facts={receiptFacts(receipt, savedName)} />

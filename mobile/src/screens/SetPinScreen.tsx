@@ -3,9 +3,9 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { reloadHome } from '../api/home';
 import { setFirstPin } from '../api/pin';
+import { Headline } from '../components/Common/Headline';
 import { Middle } from '../components/Common/Layout';
 import { ScreenFrame } from '../components/Common/ScreenFrame';
-import { Headline } from '../components/SignIn/Headline';
 import { NewPinPad } from '../components/SignIn/NewPinPad';
 import { WayOutHeader } from '../components/SignIn/WayOutHeader';
 

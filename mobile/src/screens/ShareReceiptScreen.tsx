@@ -6,8 +6,8 @@ import { useRef, type ReactNode } from 'react';
 import type { View } from 'react-native';
 import { Awaiting } from '../components/Common/Awaiting';
 import { Button } from '../components/Common/Button';
-import { Problem } from '../components/Common/Callout';
 import { ScreenFrame } from '../components/Common/ScreenFrame';
+import { Submit } from '../components/Common/Submit';
 import { toast } from '../components/Common/Toasts';
 import { ReceiptPicture } from '../components/Receipt/ReceiptPicture';
 import { sharePicture, shareText, type SharedTo } from '../device/sharing';
@@ -36,11 +36,10 @@ export function ShareReceiptScreen({ route }: ScreenProps<'ShareReceipt'>): Reac
       footer={
         receipt && (
           <>
-            <Problem error={sharing.error} />
-            <Button
+            <Submit
               icon={ImageIcon}
               label="Share as image"
-              busy={sharing.isPending}
+              sending={sharing}
               onPress={() => sharing.mutate({ receipt, picture: picture.current })}
             />
             <Button look="outline" icon={Type} label="Share as text" onPress={() => sharing.mutate({ receipt })} />

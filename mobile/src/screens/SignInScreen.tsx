@@ -7,7 +7,7 @@ import { Card } from '../components/Common/Card';
 import { EmailField, leadsTo, PasswordField } from '../components/Common/FormField';
 import { Row } from '../components/Common/Layout';
 import { ScreenFrame } from '../components/Common/ScreenFrame';
-import { Submit } from '../components/SignIn/Submit';
+import { Submit } from '../components/Common/Submit';
 import { SupportAddress } from '../components/SignIn/SupportAddress';
 import { useAdmission } from '../hooks/gettingIn';
 import { unlessBusy } from '../hooks/sending';

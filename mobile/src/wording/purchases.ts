@@ -1,6 +1,7 @@
 import type { Category } from '@shikena/domain/catalogue';
 import type { Purchase } from '@shikena/domain/draft';
 import { formatPhone, parsePhone } from '@shikena/domain/phone';
+import type { Receipt } from '@shikena/domain/receipt';
 import { counted } from './counted';
 
 type Row = [label: string, value: string | undefined];
@@ -70,6 +71,10 @@ export const SERVICE_WORDS: Record<Category, ServiceWords> = {
 
 export function purchaseTitle(purchase: Purchase): string {
   return SERVICE_WORDS[purchase.category].title(purchase);
+}
+
+export function transactionTitle(receipt: Receipt): string {
+  return receipt.kind === 'order' ? purchaseTitle(receipt) : 'Wallet funding';
 }
 
 /** Who or what it is for. An exam PIN filed under its buyer's phone number is for no one in particular. */

@@ -1,8 +1,5 @@
 import type { CodeRequest } from '@shikena/domain/credentials';
-import { Refused } from '@shikena/domain/refusal';
-import { counted } from './counted';
 import { dayText, timeText } from './dates';
-import { problemText } from './problems';
 
 const A_MINUTE_MS = 60_000;
 
@@ -26,17 +23,4 @@ export function lockEndText(lockedUntil: string): string {
 /** `2:05 PM tomorrow`. */
 export function capEndText(until: string): string {
   return `${lockEndText(until)} ${dayText(nextMinute(until)).toLowerCase()}`;
-}
-
-/** Adds to a refused password how many tries are left, or when the lock ends. */
-export function signInProblemText(error: Error): string {
-  const refusal = error instanceof Refused ? error.refusal : undefined;
-  switch (refusal?.code) {
-    case 'wrong_password':
-      return `Wrong password. ${counted(refusal.details.triesLeft, 'try', 'tries')} left.`;
-    case 'password_locked':
-      return `Too many wrong passwords. Try again at ${lockEndText(refusal.details.lockedUntil)}.`;
-    default:
-      return problemText(error);
-  }
 }

@@ -95,5 +95,10 @@ const useStyles = themedStyles((colours) => ({
     outlineWidth: 0,
   },
   prominent: { fontFamily: fonts.strong, fontSize: typeScale.large.fontSize, fontVariant: ['tabular-nums'] },
-  tall: { minHeight: 2 * size.control, paddingVertical: space.md, textAlignVertical: 'top' },
+  tall: {
+    minHeight: 2 * size.control,
+    maxHeight: 3 * size.control,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+  },
 }));

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import type { Tone } from '../../theme/colours';
-import { AppText } from '../Common/AppText';
-import { IconBadge } from '../Common/IconBadge';
-import { Column } from '../Common/Layout';
+import { AppText } from './AppText';
+import { IconBadge } from './IconBadge';
+import { Column } from './Layout';
 
 type Props = { icon: LucideIcon; tone?: Tone; title: string; children: ReactNode };
 

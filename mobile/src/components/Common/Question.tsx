@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { AppText } from '../Common/AppText';
-import { Button } from '../Common/Button';
-import { Sheet } from '../Common/Sheet';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
 import { Submit } from './Submit';
 
 export type Opener = (ask: () => void) => ReactNode;

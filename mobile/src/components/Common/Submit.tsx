@@ -1,16 +1,15 @@
-import type { ReactNode } from 'react';
-import { signInProblemText } from '../../wording/security';
-import { Button } from '../Common/Button';
-import { Callout } from '../Common/Callout';
+import type { ComponentProps, ReactNode } from 'react';
+import { Button } from './Button';
+import { Problem } from './Callout';
 
-type Props = { label: string; sending: { isPending: boolean; error: Error | null }; onPress: () => void };
+type Props = ComponentProps<typeof Button> & { sending: { isPending: boolean; error: Error | null } };
 
 /** A form's main button, with its progress and the reason that it last failed. */
-export function Submit({ label, sending, onPress }: Props): ReactNode {
+export function Submit({ sending, ...button }: Props): ReactNode {
   return (
     <>
-      {sending.error && <Callout tone="danger" message={signInProblemText(sending.error)} />}
-      <Button label={label} busy={sending.isPending} onPress={onPress} />
+      <Problem error={sending.error} />
+      <Button busy={sending.isPending} {...button} />
     </>
   );
 }

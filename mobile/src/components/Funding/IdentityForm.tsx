@@ -5,11 +5,10 @@ import { useWatch } from 'react-hook-form';
 import { offerIdentity } from '../../api/funding';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { AppText } from '../Common/AppText';
-import { Button } from '../Common/Button';
-import { Problem } from '../Common/Callout';
 import { Card } from '../Common/Card';
 import { FormField } from '../Common/FormField';
 import { Segments } from '../Common/Segments';
+import { Submit } from '../Common/Submit';
 
 const KINDS = { bvn: 'BVN', nin: 'NIN' } as const;
 
@@ -32,8 +31,7 @@ export function IdentityForm(): ReactNode {
         autoComplete="off"
         onSubmitEditing={submit}
       />
-      <Problem error={offer.error} />
-      <Button label="Get my account" busy={offer.isPending} onPress={submit} />
+      <Submit label="Get my account" sending={offer} onPress={submit} />
     </Card>
   );
 }

@@ -1,23 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Receipt } from '@shikena/domain/receipt';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../Common/EmptyState';
 import { Section } from '../Common/Section';
+import { NoTransactions } from '../Services/NoTransactions';
 import { TransactionRow } from '../Services/TransactionRow';
 
 export function LatestTransactions({ transactions }: { transactions: Receipt[] }): ReactNode {
+  const navigation = useNavigation();
+  const seeAll = { label: 'See all', onPress: (): void => navigation.navigate('Tabs', { screen: 'History' }) };
   return (
-    <Section title="Recent transactions">
+    <Section title="Recent transactions" action={transactions.length > 0 ? seeAll : undefined}>
       {transactions.map((receipt) => (
         <TransactionRow key={receipt.id} receipt={receipt} />
       ))}
-      {transactions.length === 0 && (
-        <EmptyState
-          icon={ReceiptText}
-          title="No transactions yet"
-          message="Fund your wallet to make your first purchase."
-        />
-      )}
+      {transactions.length === 0 && <NoTransactions />}
     </Section>
   );
 }

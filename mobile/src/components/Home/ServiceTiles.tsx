@@ -16,6 +16,9 @@ export function ServiceTiles({ disabled }: { disabled: boolean }): ReactNode {
     { label: 'Airtime', look: SERVICE_LOOKS.airtime, open: () => navigate('Airtime') },
     { label: 'Data', look: SERVICE_LOOKS.data, open: () => navigate('Data') },
     { label: 'TV', look: SERVICE_LOOKS.tv, open: () => navigate('Tv') },
+    { label: 'Electricity', look: SERVICE_LOOKS.electricity, open: () => navigate('Electricity') },
+    { label: 'Exam PINs', look: SERVICE_LOOKS.exam, open: () => navigate('ExamPins') },
+    { label: 'Support', look: SERVICE_LOOKS.support, open: () => navigate('Tabs', { screen: 'Support' }) },
   ];
   return (
     <Row wrap gap="sm">

@@ -1,6 +1,5 @@
 import type { Notice } from '@shikena/domain/notice';
 import type { LucideIcon } from 'lucide-react-native';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
@@ -19,7 +18,7 @@ const ICONS: Record<Notice['kind'], LucideIcon> = {
   funding: SERVICE_LOOKS.funding.icon,
   decoder: SERVICE_LOOKS.tv.icon,
   security: ShieldCheck,
-  ticket: MessageCircle,
+  ticket: SERVICE_LOOKS.support.icon,
 };
 
 export function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => void }): ReactNode {

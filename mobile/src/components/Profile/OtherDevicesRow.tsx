@@ -2,8 +2,8 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactNode } from 'react';
 import { signOutOtherDevices } from '../../api/password';
 import { MenuRow } from '../Common/Menu';
+import { Question } from '../Common/Question';
 import { toast } from '../Common/Toasts';
-import { Question } from '../SignIn/Question';
 
 export function OtherDevicesRow(): ReactNode {
   return (

@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { leaveAccount } from '../../hooks/account';
 import { MenuRow } from '../Common/Menu';
-import { Question } from '../SignIn/Question';
+import { Question } from '../Common/Question';
 
 export function SignOutRow(): ReactNode {
   return (

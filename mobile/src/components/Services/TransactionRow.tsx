@@ -7,7 +7,7 @@ import { useRecipientName } from '../../hooks/useContacts';
 import { useOpenReceipt } from '../../hooks/useOpenReceipt';
 import { gradients, space } from '../../theme/tokens';
 import { briefMomentText } from '../../wording/dates';
-import { purchaseTitle, recipientText } from '../../wording/purchases';
+import { recipientText, transactionTitle } from '../../wording/purchases';
 import { statusOf } from '../../wording/statuses';
 import { AppText } from '../Common/AppText';
 import { TappableCard } from '../Common/Card';
@@ -21,9 +21,10 @@ function signOf({ kind, status }: Receipt): '+' | '−' | '' {
   return status === 'refunded' ? '' : '−';
 }
 
-type Props = { receipt: Receipt; when?: (createdAt: string) => string };
+type Props = { receipt: Receipt; when?: (createdAt: string) => string; onPress?: (receipt: Receipt) => void };
 
-export function TransactionRow({ receipt, when = briefMomentText }: Props): ReactNode {
+/** Opens its receipt, unless told what else to do. */
+export function TransactionRow({ receipt, when = briefMomentText, onPress }: Props): ReactNode {
   const openReceipt = useOpenReceipt();
   const isOrder = receipt.kind === 'order';
   const savedName = useRecipientName(isOrder ? receipt : undefined);
@@ -31,14 +32,14 @@ export function TransactionRow({ receipt, when = briefMomentText }: Props): Reac
   const status = statusOf(receipt);
   const sign = signOf(receipt);
   return (
-    <TappableCard onPress={() => openReceipt(receipt)}>
+    <TappableCard onPress={() => (onPress ?? openReceipt)(receipt)}>
       <LinearGradient colors={gradients.rowEdge} style={styles.edge} />
       <Row style={styles.content}>
         <IconBadge icon={SERVICE_LOOKS[isOrder ? receipt.category : 'funding'].icon} />
         <Column fill gap="hair">
           <Row gap="sm" style={styles.line}>
             <AppText variant="strong" numberOfLines={2} style={styles.stretch}>
-              {isOrder ? purchaseTitle(receipt) : 'Wallet funding'}
+              {transactionTitle(receipt)}
             </AppText>
             <AppText variant="strong" ink={sign === '+' ? 'success' : sign ? 'plain' : 'muted'} figures>
               {sign + formatNairaShort(sumOf(receipt))}

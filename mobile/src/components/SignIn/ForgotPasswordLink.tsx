@@ -3,7 +3,7 @@ import { leaveAccount } from '../../hooks/account';
 import { requestCode } from '../../hooks/gettingIn';
 import { useHome } from '../../hooks/useHome';
 import { Button } from '../Common/Button';
-import { Question } from './Question';
+import { Question } from '../Common/Question';
 
 /** For someone who is signed in, and is asked for a password that they no longer know. */
 export function ForgotPasswordLink(): ReactNode {

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { unlessBusy, type Sending } from '../../hooks/sending';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { PasswordField } from '../Common/FormField';
+import { Headline } from '../Common/Headline';
 import { ScreenFrame } from '../Common/ScreenFrame';
+import { Submit } from '../Common/Submit';
 import { ForgotPasswordLink } from './ForgotPasswordLink';
-import { Headline } from './Headline';
-import { Submit } from './Submit';
 
 /** Asks someone who is already signed in for their password. */
 export function PasswordStep({ title, checking }: { title: string; checking: Sending<PasswordCheck> }): ReactNode {
