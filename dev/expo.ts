@@ -20,7 +20,7 @@ const STAY_ON_THIS_MACHINE = {
 };
 
 /** The one place that runs Expo. The app takes its EXPO_PUBLIC_ settings from this process's environment. */
-export function runExpo(args: string[], { sampleContacts = args[0] === 'start' }: BundleOptions = {}): Promise<number> {
+export function runExpo(args: string[], { sampleContacts }: BundleOptions = {}): Promise<number> {
   const env = { ...STAY_ON_THIS_MACHINE, ...(sampleContacts && WITH_SAMPLE_CONTACTS) };
   return runTool('expo', args, { cwd: 'mobile', env });
 }

@@ -1,7 +1,7 @@
 import { SPECIAL_EMAILS } from '../test/fakes/gateway/specialEmails.ts';
 import { SPECIAL_NUMBERS } from '../test/fakes/vendor/specialNumbers.ts';
 import type { StackAddresses } from './stack/addresses.ts';
-import { SAMPLE_CUSTOMER } from './testLogins.ts';
+import { SAMPLE_AGENT, SAMPLE_CUSTOMER } from './testLogins.ts';
 
 function printSection(heading: string, lines: string[]): void {
   console.log([`\n${heading}`, ...lines].join('\n  '));
@@ -24,6 +24,11 @@ export function printBackEndNotes(stack: StackAddresses): void {
   ]);
   const { email, password, pin } = SAMPLE_CUSTOMER;
   printSection('Test login', [`${email}   password ${password}   PIN ${pin}`]);
+}
+
+export function printConsoleNotes(port: number, hasSampleAgent: boolean): void {
+  const login = hasSampleAgent ? [`${SAMPLE_AGENT.email}   password ${SAMPLE_AGENT.password}`] : [];
+  printSection('Support console', [`http://127.0.0.1:${port}`, ...login]);
 }
 
 export function printAppNotes(expoPort: string, backEndUrls: string[]): void {

@@ -7,8 +7,7 @@ import { provideSampleSupport } from '../sampleSupport.ts';
 import { startSchedule } from '../schedule.ts';
 import { insistOnFreePort, portSettingOf, portsOf } from '../stack/ports.ts';
 import { startStack, type Stack } from '../stack/startStack.ts';
-import { printAppNotes, printBackEndNotes } from '../startNotes.ts';
-import { SAMPLE_AGENT } from '../testLogins.ts';
+import { printAppNotes, printBackEndNotes, printConsoleNotes } from '../startNotes.ts';
 
 async function startLocalBackEnd(keepData: boolean): Promise<Stack> {
   console.log('No Supabase URL and key are set, so starting a local back end…');
@@ -29,11 +28,12 @@ await insistOnFreePort(consolePort, portSettingOf('dev'));
 
 const stack = hasServerSettings() ? undefined : await startLocalBackEnd(!fresh);
 insistOnServerSettings();
-console.log(`\nSupport console\n  http://127.0.0.1:${consolePort}`);
-if (stack) console.log(`  ${SAMPLE_AGENT.email}   password ${SAMPLE_AGENT.password}`);
+printConsoleNotes(consolePort, !!stack);
 printAppNotes(expoPort, stack ? [stack.url, stack.gatewayUrl] : []);
 
-const exitCode = await Promise.race([runExpo(['start', '--localhost', '--port', expoPort]), runConsole(consolePort)]);
+// Against a real server, real money could go to the sample book's made-up numbers.
+const app = runExpo(['start', '--localhost', '--port', expoPort], { sampleContacts: !!stack });
+const exitCode = await Promise.race([app, runConsole(consolePort)]);
 await stack?.stop();
 // Also ends whichever of the two is still running.
 process.exit(exitCode);
