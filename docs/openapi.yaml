@@ -4,9 +4,9 @@ info:
   version: 1.0.0
   description: >-
     Money is whole kobo, and a field with nothing to say is left out. Any function may refuse with `wrong_method` (405)
-    or `too_large` (413, over 64 kB); any that takes a customer's token, with `signed_out` (401), `invalid_request` (400)
+    or `too_large` (413), for a body over 64 kB; any that takes a token, with `signed_out` (401), `invalid_request` (400)
     or `not_configured` (503). A refusal moves no money. After `internal` (500) or no answer, the outcome is unknown.
-    Reads go through the database functions `home`, `receipt`, `catalogue` and `notices`. The rules are in money.md.
+    Reads are database functions, listed in architecture.md. The rules are in money.md.
 servers:
   - url: '{project}/functions/v1'
     variables:
@@ -18,9 +18,9 @@ paths:
     post:
       summary: Debit the wallet and deliver, once for each key
       description: >-
-        Refusals: `insufficient_balance` (402); `wrong_pin`, `account_closing`, `spending_paused` (403); `pin_not_set`,
-        `price_changed`, `product_unavailable`, `verification_required`, `repeat_purchase`, `key_conflict`, `key_closed`
-        (409); `pin_locked` (423); `too_many_requests` (429).
+        Refusals: `insufficient_balance` (402); `wrong_pin`, `account_closing`, `spending_paused`, `spending_capped`
+        (403); `pin_not_set`, `price_changed`, `product_unavailable`, `verification_required`, `repeat_purchase`,
+        `key_conflict`, `key_closed` (409); `pin_locked` (423); `too_many_requests` (429).
       requestBody:
         required: true
         content:
@@ -83,12 +83,21 @@ paths:
                   dueDate: { type: string, format: date }
                   renewalKobo: { type: integer }
                   minimumKobo: { type: integer }
+                  renewal:
+                    description: What to order to renew a decoder for `renewalKobo`.
+                    type: object
+                    required: [productCode, productName]
+                    properties:
+                      productCode: { type: string }
+                      productName: { type: string }
+                      validityDays: { type: integer }
+                  saved: { $ref: '#/components/schemas/SavedDecoder' }
         default: { $ref: '#/components/responses/Error' }
 
   /set-pin:
     post:
       summary: Set the first transaction PIN
-      description: 'Refusals: `pin_already_set` (409).'
+      description: 'Refusals: `account_unclaimed`, `pin_already_set` (409).'
       requestBody:
         required: true
         content:
@@ -99,6 +108,51 @@ paths:
               properties: { pinDigest: { $ref: '#/components/schemas/PinDigest' } }
       responses:
         '200': { description: 'Set. The body is `{}`.' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /reset-pin:
+    post:
+      summary: Check the password, and replace the PIN if one is given
+      description: >-
+        Refusals: `wrong_password` (403); `pin_not_set` (409); `password_locked` (423); `too_many_requests` (429).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [password]
+              properties:
+                password: { type: string, format: password }
+                pinDigest: { $ref: '#/components/schemas/PinDigest' }
+      responses:
+        '200':
+          description: The password is right. Without `pinDigest` nothing changes, and the body is `{}`.
+          content:
+            application/json:
+              schema: { type: object, properties: { profile: { $ref: '#/components/schemas/Profile' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /request-deletion:
+    post:
+      summary: Check the password, and mark the account for removal
+      description: >-
+        Refusals: `wrong_password` (403); `password_locked` (423); `too_many_requests` (429).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [password]
+              properties:
+                password: { type: string, format: password }
+      responses:
+        '200':
+          description: The profile, with its `deletion`. Asking again keeps the first date.
+          content:
+            application/json:
+              schema: { type: object, properties: { profile: { $ref: '#/components/schemas/Profile' } } }
         default: { $ref: '#/components/responses/Error' }
 
   /start-funding:
@@ -157,6 +211,89 @@ paths:
                   accountNumber: { type: string }
         default: { $ref: '#/components/responses/Error' }
 
+  /answer-ticket:
+    post:
+      summary: Reply to a ticket, and notify its customer
+      security: [{ agent: [] }]
+      description: >-
+        The same `messageId` with the same words is added once.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ticketId, messageId, message]
+              properties:
+                ticketId: { type: string, format: uuid }
+                messageId: { type: string, format: uuid }
+                message: { type: string, minLength: 1, maxLength: 2000 }
+      responses:
+        '200': { description: 'Sent. The body is `{}`.' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /check-order:
+    post:
+      summary: Ask the vendor about an order, and settle by its answer
+      security: [{ agent: [] }]
+      description: >-
+        Refusals: `provider_unavailable` (503).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [orderId]
+              properties:
+                orderId: { type: string, format: uuid }
+      responses:
+        '200': { $ref: '#/components/responses/VendorCheck' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /refund-order:
+    post:
+      summary: Check an order with the vendor, and refund it if it is still open
+      security: [{ agent: [] }]
+      description: >-
+        Refusals: `invalid_request` (400), while the order may yet be sent; `already_settled` (409);
+        `provider_unavailable` (503).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [orderId, reason]
+              properties:
+                orderId: { type: string, format: uuid }
+                reason: { $ref: '#/components/schemas/Note' }
+      responses:
+        '200': { $ref: '#/components/responses/VendorCheck' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /credit-payment:
+    post:
+      summary: Credit a held payment, for the amount in its webhook
+      security: [{ agent: [] }]
+      description: >-
+        Refusals: `invalid_request` (400), for a payment that is reversed, not in naira or another customer's;
+        `already_settled` (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [itemId, email, note]
+              properties:
+                itemId: { type: string, format: uuid, description: The payment's attention item. }
+                email: { type: string, format: email, description: Names the wallet. }
+                note: { $ref: '#/components/schemas/Note' }
+      responses:
+        '200': { description: 'Credited. The body is `{}`.' }
+        default: { $ref: '#/components/responses/Error' }
+
   /funding-webhook:
     post:
       summary: Take a payment or account event from the gateway
@@ -170,7 +307,7 @@ paths:
 
   /requery-orders:
     post:
-      summary: Ask the vendor about open orders, every 2 minutes
+      summary: Ask the vendor about open orders
       security: [{ schedule: [] }]
       responses:
         '200': { description: '`{asked}`: the size of this batch. A full one of 50 starts the next.' }
@@ -178,19 +315,52 @@ paths:
 
   /sync-catalogue:
     post:
-      summary: Make our products match the vendor's list, every hour
+      summary: Make our products match the vendor's list
       security: [{ schedule: [] }]
       responses:
         '200': { description: '`{products}`: how many are on sale.' }
         default: { $ref: '#/components/responses/Error' }
 
+  /decoder-reminders:
+    post:
+      summary: Ask the vendor about saved decoders, and send the reminders that are owed
+      security: [{ schedule: [] }]
+      responses:
+        '200': { description: '`{asked}`: the size of this batch. A full one of 50 starts the next.' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /remove-accounts:
+    post:
+      summary: Remove the accounts whose deletion is due
+      security: [{ schedule: [] }]
+      responses:
+        '200': { description: '`{removed}`: the size of this batch. A full one of 20 starts the next.' }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     customer: { type: http, scheme: bearer, description: A Supabase Auth access token whose sign-in is still alive. }
+    agent:
+      type: http
+      scheme: bearer
+      description: >-
+        The same, of a support agent. Anyone else gets `forbidden` (403). An agent gets `own_account` (403) for their
+        own affairs, and `not_found` (404) for an unknown id or email.
     schedule: { type: apiKey, in: header, name: x-schedule-secret, description: A wrong one gets `forbidden` (403). }
     gateway: { type: apiKey, in: header, name: x-gateway-signature, description: A wrong one gets `forbidden` (403). }
 
   responses:
+    VendorCheck:
+      description: What the vendor said, and where the order now stands.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [vendorSays, status]
+            properties:
+              vendorSays: { enum: [delivered, accepted, failed, no_such_request] }
+              status: { $ref: '#/components/schemas/OrderStatus' }
+
     Error:
       description: A refusal, or `internal`.
       content:
@@ -208,12 +378,51 @@ components:
                   details:
                     type: object
                     description: >-
-                      `wrong_pin`: `{triesLeft}`. `pin_locked`: `{lockedUntil}`. `insufficient_balance`: `{balanceKobo}`.
+                      `wrong_pin` and `wrong_password`: `{triesLeft}`. `pin_locked` and `password_locked`:
+                      `{lockedUntil}`. `insufficient_balance`: `{balanceKobo}`. `spending_capped`: `{leftKobo, until}`.
                       `price_changed`: `{amountKobo, feeKobo}`. `repeat_purchase`: `{boughtAt, pending}`.
 
   schemas:
     Category: { enum: [airtime, data, tv, electricity, exam] }
     PinDigest: { type: string, description: The bcrypt hash of the PIN under the profile's `pinSalt`. }
+    OrderStatus: { enum: [processing, pending, success, refunded] }
+    Note: { type: string, minLength: 1, maxLength: 500, description: Only agents can read it. }
+
+    Profile:
+      type: object
+      required: [id, fullName, email, phone, status, hasPin, pinSalt]
+      properties:
+        id: { type: string, format: uuid }
+        fullName: { type: string }
+        email: { type: string, format: email }
+        phone: { type: string }
+        status: { enum: [active, deletion_requested] }
+        unclaimed: { const: true, description: The email's owner has yet to give their own details. }
+        hasPin: { type: boolean }
+        pinSalt: { type: string }
+        pinLockedUntil: { type: string, format: date-time }
+        spendingCap: { properties: { leftKobo: { type: integer }, until: { type: string, format: date-time } } }
+        deletion: { properties: { dueAt: { type: string, format: date-time }, claimReference: { type: string } } }
+
+    SavedDecoder:
+      description: Our own record of a decoder, which allows for a payment that the vendor has yet to show.
+      type: object
+      required: [id, provider, providerName, number, reminders]
+      properties:
+        id: { type: string, format: uuid }
+        provider: { type: string }
+        providerName: { type: string }
+        number: { type: string }
+        nickname: { type: string }
+        reminders: { type: boolean }
+        customerName: { type: string }
+        bouquet: { type: string }
+        status: { enum: [active, expired, suspended] }
+        dueDate: { type: string, format: date }
+        renewalKobo: { type: integer }
+        checkedAt: { type: string, format: date-time }
+        paidAt: { type: string, format: date-time, description: Only until the vendor shows the payment. }
+        paymentPending: { const: true }
 
     OrderItem:
       type: object
@@ -244,7 +453,7 @@ components:
       required: [kind, status, category, provider, providerName, productCode, productName, recipient, quantity, feeKobo]
       properties:
         kind: { const: order }
-        status: { enum: [processing, pending, success, refunded] }
+        status: { $ref: '#/components/schemas/OrderStatus' }
         category: { $ref: '#/components/schemas/Category' }
         provider: { type: string }
         providerName: { type: string }
