@@ -5,8 +5,9 @@ import { callDatabase } from './calls';
 import { outdateActivity } from './pages';
 import { queryClient } from './queryClient';
 
-function signsOfActivity({ transactions, unreadCount }: HomeSummary): string {
-  return [unreadCount, ...transactions.map(({ id, status }) => id + status)].join();
+function hasNews(known: HomeSummary, latest: HomeSummary): boolean {
+  const standing = ({ transactions }: HomeSummary): string => transactions.map(({ id, status }) => id + status).join();
+  return latest.unreadCount > known.unreadCount || standing(latest) !== standing(known);
 }
 
 export const homeQuery = queryOptions({
@@ -15,7 +16,7 @@ export const homeQuery = queryOptions({
     const home = await callDatabase<HomeSummary>('home', {});
     notePinLock(home.profile.pinLockedUntil ?? null);
     const known = queryClient.getQueryData<HomeSummary>(queryKey);
-    if (known && signsOfActivity(known) !== signsOfActivity(home)) outdateActivity();
+    if (known && hasNews(known, home)) outdateActivity();
     return home;
   },
   meta: { keptOffline: true },

@@ -15,7 +15,10 @@ import { useProductChoice } from '../hooks/useProductChoice';
 import { useVerifyForm } from '../hooks/useVerifyForm';
 
 function ExamForm({ title, providers }: CatalogueFormProps): ReactNode {
-  const { provider, product, chooseProvider, chooseProduct } = useProductChoice(providers, providers[0]?.code);
+  const { provider, product, undecided, chooseProvider, chooseProduct } = useProductChoice(
+    providers,
+    providers[0]?.code,
+  );
   const needsProfile = !!product?.needsVerification;
   const profile = useVerifyForm(provider && needsProfile ? { category: 'exam', provider: provider.code } : null);
   const [wanted, setWanted] = useState(1);
@@ -48,7 +51,12 @@ function ExamForm({ title, providers }: CatalogueFormProps): ReactNode {
     needsProfile && !profile.found ? (
       <VerifyButton form={profile} />
     ) : (
-      <Button label={`Continue with ${formatNairaShort(amountKobo)}`} onPress={submit} />
+      // A PIN of the wrong type cannot be taken back, so none is assumed.
+      <Button
+        label={undecided ? 'Choose a PIN type' : `Continue with ${formatNairaShort(amountKobo)}`}
+        disabled={undecided}
+        onPress={submit}
+      />
     );
   return (
     <ScreenFrame title={title} footer={product && footer}>
@@ -67,12 +75,12 @@ function ExamForm({ title, providers }: CatalogueFormProps): ReactNode {
             label: name,
             detail: `${formatNairaShort(priceKobo)} each`,
           }))}
-          value={product.code}
+          value={undecided ? '' : product.code}
           onChange={chooseProduct}
         />
       )}
       <Stepper unit="PIN" value={quantity} most={most} onChange={setWanted} />
-      {needsProfile && (
+      {needsProfile ? (
         <>
           <VerifyField
             form={profile}
@@ -87,6 +95,8 @@ function ExamForm({ title, providers }: CatalogueFormProps): ReactNode {
             message="Buy separately for each candidate."
           />
         </>
+      ) : (
+        <Callout tone="muted" title="Your PINs appear on the receipt" message="You can find them again in History." />
       )}
     </ScreenFrame>
   );

@@ -25,7 +25,8 @@ export function HistoryScreen(): ReactNode {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<HistoryFilter>({});
   const [filtering, setFiltering] = useState(false);
-  const sought = useSettled(search, TYPING_PAUSE_MS);
+  const tooLong = search.length > LONGEST_SEARCH;
+  const sought = useSettled(tooLong ? '' : search, TYPING_PAUSE_MS);
   // A tab stays mounted, and must not spend data while it is out of sight.
   const pages = useInfiniteQuery({ ...historyQuery(filter, sought), subscribed: useIsFocused() });
   const receipts = rowsOf(pages.data);
@@ -52,7 +53,7 @@ export function HistoryScreen(): ReactNode {
             <SearchField
               label="Reference or number"
               value={search}
-              error={search.length > LONGEST_SEARCH ? `A search has at most ${LONGEST_SEARCH} characters.` : undefined}
+              error={tooLong ? `A search has at most ${LONGEST_SEARCH} characters.` : undefined}
               onChangeText={setSearch}
             />
             {filterWords !== '' && (

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { noticesQuery, readNotices } from '../api/notices';
+import { rowsOf } from '../api/pages';
 import { EmptyState } from '../components/Common/EmptyState';
 import { IconButton } from '../components/Common/IconButton';
 import { PagedList } from '../components/Common/PagedList';
@@ -14,7 +15,7 @@ import { problemText } from '../wording/problems';
 
 export function NoticesScreen(): ReactNode {
   const pages = useInfiniteQuery(noticesQuery);
-  const notices = pages.data?.pages.flatMap((page) => page.rows) ?? [];
+  const notices = rowsOf(pages.data);
   const openNotice = useOpenNotice();
   const readingAll = useMutation({
     mutationFn: () => readNotices(),

@@ -12,6 +12,9 @@ export const PROVIDER_COLOURS: Partial<Record<string, BadgeColours>> = {
   dstv: { ground: sky[700], ink: white },
   gotv: { ground: green[700], ink: white },
   startimes: { ground: orange[400], ink: orange[950] },
+  waec: { ground: sky[700], ink: white },
+  neco: { ground: amber[400], ink: slate[950] },
+  jamb: { ground: green[700], ink: white },
 };
 
 /** The colour that people know a provider by. We show no logos. */

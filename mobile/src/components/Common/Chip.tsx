@@ -5,6 +5,7 @@ import { themedStyles } from '../../theme/useColours';
 import { AppText } from './AppText';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';
+import { useGridCell } from './useGridCell';
 
 type Props = {
   label: string;
@@ -18,14 +19,15 @@ type Props = {
 /** One choice among several. Its parent has the role `radiogroup`. */
 export function Chip({ label, detail, chosen, onPress, columns }: Props): ReactNode {
   const styles = useStyles();
+  const cell = useGridCell(columns ?? 1);
   return (
     <Tappable
       role="radio"
       aria-checked={chosen}
       onPress={onPress}
-      style={[styles.chip, chosen && styles.chosen, !!columns && { flexGrow: 1, minWidth: `${90 / columns}%` }]}
+      style={[styles.chip, chosen && styles.chosen, columns ? cell : styles.loose]}
     >
-      <AppText variant="label" ink={chosen ? 'brand' : 'plain'} figures numberOfLines={1}>
+      <AppText variant="label" ink={chosen ? 'brand' : 'plain'} numberOfLines={1}>
         {label}
       </AppText>
       {detail && (
@@ -67,7 +69,6 @@ export function Strip({ children }: { children: ReactNode }): ReactNode {
 const useStyles = themedStyles((colours) => ({
   chip: {
     alignItems: 'center',
-    maxWidth: 240,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     backgroundColor: colours.surface,
@@ -75,6 +76,7 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  loose: { maxWidth: 240 },
   chosen: { backgroundColor: colours.wash.brand, borderColor: colours.ink.brand },
   strip: { flexGrow: 0, marginHorizontal: -space.gutter },
   stripContent: { gap: space.sm, paddingHorizontal: space.gutter },

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '../../theme/colours';
-import { palette, size, space } from '../../theme/tokens';
+import { palette, radius, size, space } from '../../theme/tokens';
 import { themedStyles, useColours } from '../../theme/useColours';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -50,10 +50,11 @@ type SwitchProps = Pick<RowProps, 'icon' | 'title' | 'subtitle'> & { on: boolean
 
 /** The whole row is the control, so the switch in it only shows the state. */
 export function MenuSwitch({ on, onSwitch, ...row }: SwitchProps): ReactNode {
-  const { action, inputEdge } = useColours();
+  const styles = useStyles();
+  // Only a picture: the whole row is the switch, and a control cannot hold another.
   const state = (
-    <View aria-hidden style={useStyles().untouchable}>
-      <Switch value={on} thumbColor={palette.white} trackColor={{ true: action, false: inputEdge }} />
+    <View style={[styles.track, on && styles.trackOn]}>
+      <View style={styles.thumb} />
     </View>
   );
   return <MenuRow {...row} role="switch" aria-checked={on} onPress={() => onSwitch(!on)} trailing={state} />;
@@ -61,7 +62,9 @@ export function MenuSwitch({ on, onSwitch, ...row }: SwitchProps): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   menu: { gap: 0, padding: 0 },
-  untouchable: { pointerEvents: 'none' },
+  track: { width: size.target, padding: space.hair, backgroundColor: colours.inputEdge, borderRadius: radius.pill },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colours.action },
+  thumb: { width: size.icon, height: size.icon, backgroundColor: palette.white, borderRadius: radius.pill },
   // The card clips the first row's rule, which leaves rules only between rows.
   row: { marginTop: -1, padding: space.md, borderTopColor: colours.edge, borderTopWidth: 1 },
 }));

@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Awaiting } from './Awaiting';
 import { Problem } from './Callout';
 import { ScreenList, type ScreenListProps } from './ScreenList';
@@ -11,10 +11,19 @@ type Props<Item> = ScreenListProps<Item> & { pages: UseInfiniteQueryResult; empt
 export function PagedList<Item>({ pages, empty, ...list }: Props<Item>): ReactNode {
   const retry = pages.isFetchNextPageError ? pages.fetchNextPage : pages.refetch;
   const failedLater = pages.data !== undefined && !pages.isFetching;
+  // A list says only once that its end was reached, perhaps during a refresh, so that is remembered.
+  const rowCount = list.data?.length;
+  const [readTo, setReadTo] = useState<number>();
+  const { fetchNextPage } = pages;
+  const needsMore = readTo === rowCount && pages.hasNextPage && !pages.isFetching && !pages.isError;
+  useEffect(() => {
+    if (needsMore) void fetchNextPage();
+  }, [needsMore, fetchNextPage]);
+
   return (
     <ScreenList
       onRefresh={pages.refetch}
-      onEndReached={() => pages.hasNextPage && !pages.isFetching && !pages.isError && pages.fetchNextPage()}
+      onEndReached={() => setReadTo(rowCount)}
       ListEmptyComponent={pages.data ? empty : <Awaiting query={pages} />}
       ListFooterComponent={
         <>

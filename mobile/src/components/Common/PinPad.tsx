@@ -17,10 +17,11 @@ type Props = {
   /** Shown in the prompt's place until the user types again. */
   error?: string;
   onComplete: (pin: string) => void;
+  onForgot?: () => void;
 };
 
 /** Our own keypad, so that no keyboard app sees the PIN. The last digit submits it. */
-export function PinPad({ prompt, error, onComplete }: Props): ReactNode {
+export function PinPad({ prompt, error, onComplete, onForgot }: Props): ReactNode {
   usePrivateScreen();
   const styles = useStyles();
   const colours = useColours();
@@ -72,7 +73,15 @@ export function PinPad({ prompt, error, onComplete }: Props): ReactNode {
         </Row>
       ))}
       <Row gap="sm">
-        <View style={[styles.key, styles.bareKey]} />
+        {onForgot ? (
+          <Tappable onPress={onForgot} style={[styles.key, styles.bareKey]}>
+            <AppText variant="label" ink="brand" centred maxFontSizeMultiplier={1.2}>
+              Forgot PIN?
+            </AppText>
+          </Tappable>
+        ) : (
+          <View style={[styles.key, styles.bareKey]} />
+        )}
         {digitKey('0')}
         <Tappable
           aria-label="Delete last digit"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { formatNairaShort } from '@shikena/domain/money';
 import { totalOf } from '@shikena/domain/order';
 import { isRefusal } from '@shikena/domain/refusal';
@@ -30,6 +31,7 @@ function Setback({ setback, total }: { setback: Checkout['setback']; total: stri
 
 /** The lower half of Confirm: the keypad, or whatever stands in its way. */
 export function Payment({ checkout }: { checkout: Checkout }): ReactNode {
+  const navigation = useNavigation();
   const online = useOnline();
   const triesLeft = usePinAttempts((attempts) => attempts.triesLeft);
   const totalKobo = totalOf(checkout.draft.price);
@@ -47,6 +49,7 @@ export function Payment({ checkout }: { checkout: Checkout }): ReactNode {
         prompt={`Enter your PIN to pay ${total}`}
         error={triesLeft === null ? undefined : `Wrong PIN. ${counted(triesLeft, 'try', 'tries')} left.`}
         onComplete={checkout.pay}
+        onForgot={() => navigation.navigate('ResetPin')}
       />
     </>
   );

@@ -6,12 +6,14 @@ import { AppText } from '../Common/AppText';
 import { TappableCard } from '../Common/Card';
 import { GradientBadge } from '../Common/IconBadge';
 import { Row } from '../Common/Layout';
+import { useGridCell } from '../Common/useGridCell';
 import { SERVICE_LOOKS, type ServiceLook } from '../Services/serviceLooks';
 
 type Tile = { label: string; look: ServiceLook; open: () => void };
 
 export function ServiceTiles({ disabled }: { disabled: boolean }): ReactNode {
   const { navigate } = useNavigation();
+  const cell = useGridCell(3);
   const tiles: Tile[] = [
     { label: 'Airtime', look: SERVICE_LOOKS.airtime, open: () => navigate('Airtime') },
     { label: 'Data', look: SERVICE_LOOKS.data, open: () => navigate('Data') },
@@ -23,7 +25,7 @@ export function ServiceTiles({ disabled }: { disabled: boolean }): ReactNode {
   return (
     <Row wrap gap="sm">
       {tiles.map(({ label, look, open }) => (
-        <TappableCard key={label} disabled={disabled} onPress={open} style={styles.tile}>
+        <TappableCard key={label} disabled={disabled} onPress={open} style={[cell, styles.tile]}>
           <GradientBadge {...look} scale="medium" />
           <AppText variant="label">{label}</AppText>
         </TappableCard>
@@ -34,8 +36,6 @@ export function ServiceTiles({ disabled }: { disabled: boolean }): ReactNode {
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     gap: space.sm,
     paddingVertical: space.md,

@@ -7,6 +7,7 @@ import { AppText } from '../Common/AppText';
 import { TappableCard } from '../Common/Card';
 import { FieldNote } from '../Common/Field';
 import { Column, Row } from '../Common/Layout';
+import { useGridCell } from '../Common/useGridCell';
 
 const MARK_SIZE = 14;
 
@@ -27,6 +28,7 @@ export function ProviderPicker<Code extends string>({
   error,
   hint,
 }: Props<Code>): ReactNode {
+  const cell = useGridCell(4);
   return (
     <Column gap="xs">
       <AppText variant="label">{label}</AppText>
@@ -40,7 +42,7 @@ export function ProviderPicker<Code extends string>({
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(code)}
-              style={[styles.provider, chosen && { backgroundColor: ground, borderColor: ground }]}
+              style={[cell, styles.provider, chosen && { backgroundColor: ground, borderColor: ground }]}
             >
               {chosen ? (
                 <Check color={ink} size={MARK_SIZE} strokeWidth={4} />
@@ -61,8 +63,6 @@ export function ProviderPicker<Code extends string>({
 
 const styles = StyleSheet.create({
   provider: {
-    flexGrow: 1,
-    minWidth: '22%',
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.sm,
