@@ -17,6 +17,7 @@ export default defineConfig({
     baseURL: `http://127.0.0.1:${portsOf('browser').app}`,
     viewport: { width: 360, height: 740 },
     locale: 'en-NG',
+    contextOptions: { reducedMotion: 'reduce' },
     timezoneId: 'Africa/Lagos',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

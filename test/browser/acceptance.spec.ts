@@ -138,7 +138,8 @@ test('Offline home', async ({ page, context }) => {
   await expect(shown(page, 'You are offline')).toBeVisible();
   await expect(shown(page, /^Last updated: \w+, \d+:\d\d [AP]M$/)).toBeVisible();
   await expect(shown(page, '₦5,000.00')).toBeVisible();
-  for (const name of ['Fund', 'Airtime', 'Data']) await expect(button(page, name)).toBeDisabled();
+  for (const name of ['Fund', 'Airtime', 'Data', 'TV', 'Electricity', 'Exam PINs', 'Support'])
+    await expect(button(page, name)).toBeDisabled();
 
   await context.setOffline(false);
   await expect(shown(page, 'You are offline')).toBeHidden();

@@ -12,8 +12,6 @@ import {
 } from './support/contacts.ts';
 import { inspectAt } from './support/inspect.ts';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test('Contacts denied @contacts @a11y', async ({ page }) => {
   const customer = await tapContacts(page, { permission: 'blocked' });
   await inspectAt(page, 'Contacts are off', 'contacts-denied');

@@ -5,8 +5,6 @@ import { button, choice, field, shown } from './support/app.ts';
 import { picker, searchContacts, steerContacts, tapContacts } from './support/contacts.ts';
 import { inspect, inspectAt } from './support/inspect.ts';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test('one number picks in one tap, and several ask which @contacts @a11y', async ({ page }) => {
   await tapContacts(page, {}, 'Data');
   await inspectAt(page, 'Adaeze Okonkwo', 'contacts-picker');

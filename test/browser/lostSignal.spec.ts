@@ -6,8 +6,6 @@ import { button, draftAirtime, enterPin, openAsNewCustomer, setInFront, shown, s
 import { inspectAt } from './support/inspect.ts';
 import { breakServer, CREATE_ORDER, dropRequests, holdRequests, loseReplies, WHOLE_SERVER } from './support/signal.ts';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 async function debitsOf(customer) {
   const debits = await sql(`select amount_kobo from ledger_entries where user_id = $1 and kind = 'purchase'`, [
     customer.id,

@@ -17,8 +17,6 @@ import {
 import { inspect, inspectAt } from './support/inspect.ts';
 import { breakServer, CREATE_ORDER, holdRequests } from './support/signal.ts';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test('Home, notifications and profile @a11y', async ({ page, context }) => {
   const customer = await newCustomer({ fullName: 'Oluwadamilọ́lá Ɗanjuma-Nwachukwu O’Neil' });
   await openAs(page, customer);

@@ -204,6 +204,21 @@ test('buying the same thing within five minutes takes an explicit yes, even afte
   await expect(shown(page, '₦3,500.00')).toBeVisible();
 });
 
+test('a forgotten PIN is reset from Confirm, which then takes the new one for the same order', async ({ page }) => {
+  const customer = await openAsNewCustomer(page);
+  await draftAirtime(page, randomPhone(), '500');
+  await enterPin(page, '1111');
+  await button(page, 'Forgot PIN?').click();
+  await field(page, 'Password').fill(customer.password);
+  await button(page, 'Continue').click();
+  await enterPin(page, '73917391');
+  await button(page, 'Done').click();
+
+  await expect(shown(page, 'Enter your PIN to pay ₦500')).toBeVisible();
+  await enterPin(page, '7391');
+  await expect(shown(page, 'Airtime delivered')).toBeVisible();
+});
+
 test('a shared receipt carries our name and never the balance', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const customer = await openAsNewCustomer(page);

@@ -7,8 +7,6 @@ import { inspect, inspectAt } from './support/inspect.ts';
 import { dropRequests, recordRequests, WHOLE_SERVER } from './support/signal.ts';
 import { expectFacts, openWithDueDecoder, renewOnHome } from './support/tv.ts';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test('a renewal from Home is one tap and the PIN, and its card goes at once @tv @a11y', async ({ page }) => {
   const { customer } = await openWithDueDecoder(page);
   await inspectAt(page, 'Due in 2 days', 'tv-home');

@@ -9,8 +9,6 @@ import { inspect, inspectAt } from './support/inspect.ts';
 import { breakServer, holdRequests } from './support/signal.ts';
 import { ENOUGH_FOR_TV, expectFacts, smartcardField, verifySmartcard } from './support/tv.ts';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 const WAYS_TO_PAY = /^(Renew|Change|Choose)/;
 
 async function openTv(page: Page) {

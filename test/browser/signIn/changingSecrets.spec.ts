@@ -5,8 +5,6 @@ import { button, draftAirtime, enterPin, openAsNewCustomer, openTab, sendForm, s
 import { inspectAt } from '../support/inspect.ts';
 import { choosePin, pasteCode } from './steps.ts';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 test('a new password and then a new PIN leave notices and a cap that the app explains @a11y', async ({ page }) => {
   const otherPhone = await openAsNewCustomer(page, { balanceKobo: 20_000_00 });
   const password = 'a brand new password';

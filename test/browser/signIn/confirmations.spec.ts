@@ -9,8 +9,6 @@ import { askForCode, choosePin, pasteCode, start } from './steps.ts';
 
 // One worker, so that the stack starts once.
 test.describe.configure({ mode: 'default' });
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 const OWN = { 'Full name': 'Ada Obi', 'Phone number': '08031234567', Password: 'the owner’s own' };
 
 let stack;

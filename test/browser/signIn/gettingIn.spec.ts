@@ -9,8 +9,6 @@ import { inspectAt } from '../support/inspect.ts';
 import { dropRequests, holdRequests, recordRequests } from '../support/signal.ts';
 import { answerWith, askForCode, choosePin, CODE_FIELD, pasteCode, start } from './steps.ts';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 const PASSWORD_SIGN_IN = /grant_type=password/;
 const BAD_CODE = /^That code is wrong or has expired/;
 

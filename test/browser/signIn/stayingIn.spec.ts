@@ -5,8 +5,6 @@ import { inspectAt } from '../support/inspect.ts';
 import { dropRequests, recordRequests, WHOLE_SERVER } from '../support/signal.ts';
 import { answerWith } from './steps.ts';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 const REFRESH = /grant_type=refresh_token/;
 
 async function openWithHomeKept(page) {

@@ -13,7 +13,7 @@ export type HistoryFilter = {
   to?: string;
 };
 
-const searchSchema = writtenText('search', LONGEST_SEARCH);
+const searchSchema = writtenText('search', Infinity);
 
 /** What to look for inside references and numbers. A half-typed `+234 803` also finds `0803…`. */
 export function searchSpellings(typed: string): string[] {
