@@ -1,3 +1,4 @@
+import type { PushMessage } from '../supabase/functions/_shared/partners/pushContract.ts';
 import { SPECIAL_EMAILS } from '../test/fakes/gateway/specialEmails.ts';
 import { SPECIAL_NUMBERS } from '../test/fakes/vendor/specialNumbers.ts';
 import type { StackAddresses } from './stack/addresses.ts';
@@ -21,9 +22,14 @@ export function printBackEndNotes(stack: StackAddresses): void {
     `Database         ${stack.databaseUrl}`,
     `Emailed codes    ${stack.mailbox}`,
     `Bank transfers   ${stack.gatewayUrl}`,
+    `Pushes sent      ${stack.pushUrl}`,
   ]);
   const { email, password, pin } = SAMPLE_CUSTOMER;
   printSection('Test login', [`${email}   password ${password}   PIN ${pin}`]);
+}
+
+export function printPush({ title, body }: PushMessage): void {
+  console.log(`Push: ${title}. ${body}`);
 }
 
 export function printConsoleNotes(port: number, hasSampleAgent: boolean): void {

@@ -1,6 +1,11 @@
 import type { SupabaseAddresses } from './localSupabase.ts';
 
-export type StackAddresses = SupabaseAddresses & { vendorUrl: string; gatewayUrl: string; scheduleSecret: string };
+export type StackAddresses = SupabaseAddresses & {
+  vendorUrl: string;
+  gatewayUrl: string;
+  pushUrl: string;
+  scheduleSecret: string;
+};
 
 /** Makes this the stack that test/support talks to, here and in child processes. Returns the way to undo that. */
 export function announceStack(addresses: StackAddresses): () => void {

@@ -19,7 +19,7 @@ const TEST_STACKS = [
 export type StackName = 'dev' | (typeof TEST_STACKS)[number];
 
 export type StackPorts = Record<
-  'api' | 'database' | 'shadowDatabase' | 'mail' | 'inspector' | 'vendor' | 'gateway' | 'app' | 'console',
+  'api' | 'database' | 'shadowDatabase' | 'mail' | 'inspector' | 'vendor' | 'gateway' | 'app' | 'console' | 'push',
   number
 >;
 
@@ -44,6 +44,7 @@ export function portsOf(name: StackName): StackPorts {
     gateway: first + 6,
     app: first + 7,
     console: first + 8,
+    push: first + 9,
   };
 }
 

@@ -2,6 +2,8 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { startGatewayFake } from '../../test/fakes/gateway/server.ts';
 import { startVendorFake } from '../../test/fakes/vendor/server.ts';
+import { startPushRecorder } from '../pushRecorder.ts';
+import { printPush } from '../startNotes.ts';
 import { waitUntil } from '../waitUntil.ts';
 import { announceStack, type StackAddresses } from './addresses.ts';
 import { startLocalSupabase } from './localSupabase.ts';
@@ -34,7 +36,7 @@ const TEST_DEADLINES = { VENDOR_TIMEOUT_MS: '3000', GATEWAY_TIMEOUT_MS: '3000' }
 // The first start on a machine downloads the functions' packages.
 const FUNCTIONS_START_MS = 120_000;
 
-/** The whole back end on loopback: both fakes, Supabase with our functions, and a synced catalogue. */
+/** The whole back end on loopback: the fakes, Supabase with our functions, and a synced catalogue. */
 export async function startStack(options: StackOptions): Promise<Stack> {
   const cli = await findSupabaseCli();
   const ports = portsOf(options.name);
@@ -61,10 +63,12 @@ export async function startStack(options: StackOptions): Promise<Stack> {
       webhookUrl: `http://127.0.0.1:${ports.api}/functions/v1/funding-webhook`,
     });
     started.push(() => gateway.close());
+    const push = await startPushRecorder({ port: ports.push, onMessage: isDev ? printPush : undefined });
+    started.push(() => push.close());
 
     const settings = {
       ...secrets,
-      ...seenFrom(cli.hostFromFunctions, { ...vendor.settings, ...gateway.settings }),
+      ...seenFrom(cli.hostFromFunctions, { ...vendor.settings, ...gateway.settings, ...push.settings }),
       ...(isDev ? {} : TEST_DEADLINES),
       ...options.functionSettings,
     };
@@ -76,6 +80,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
       ...supabase.addresses,
       vendorUrl: vendor.url,
       gatewayUrl: gateway.url,
+      pushUrl: push.url,
       scheduleSecret: secrets.SCHEDULE_SECRET,
     };
     started.push(announceStack(addresses));

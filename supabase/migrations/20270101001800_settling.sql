@@ -39,7 +39,7 @@ end $$;
 
 -- Every answer about an order ends here, whether it came to the purchase, the re-query or an agent.
 -- `p_answer` is a VendorAnswer, or `{"outcome": "cancelled"}` for an agent's refund.
-create function public.settle_order(p_order_id uuid, p_answer jsonb) returns jsonb
+create function public.settle_order(p_order_id uuid, p_answer jsonb, p_notice_id uuid default null) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   -- Longer than a function can live, so that nothing can still be about to send the order.
@@ -53,7 +53,7 @@ begin
   select * into o from public.orders where id = p_order_id;
   if o.status not in ('processing', 'pending') then
     perform private.review_settled_order(o, outcome);
-    return private.order_reply(o);
+    return private.order_reply(o) || private.push_of(p_notice_id);
   end if;
 
   select * into d from private.deliveries where order_id = o.id;
@@ -65,25 +65,25 @@ begin
     when 'pins' then jsonb_array_length(d.arrived -> 'pins') >= o.quantity
     else true
   end) then
-    perform private.mark_delivered(o, d.arrived);
+    perform private.mark_delivered(o, d.arrived, p_notice_id);
     d.arrived := '{}';
     d.next_requery_at := null;
   elsif outcome = 'failed'
     or (outcome = 'no_such_request' and not d.acknowledged and o.created_at <= now() - grace_time) then
-    perform private.fail_and_refund(o, coalesce(p_answer ->> 'reason', 'never_sent'));
+    perform private.fail_and_refund(o, coalesce(p_answer ->> 'reason', 'never_sent'), p_notice_id);
     d.next_requery_at := null;
     if p_answer ->> 'reason' = 'low_float' then
       -- Every order fails until someone tops the float up, so there is one item a day and not one an order.
       perform private.call_for_attention('low_float', to_char(now() at time zone 'Africa/Lagos', 'YYYY-MM-DD'), null);
     end if;
   elsif outcome = 'cancelled' then
-    perform private.fail_and_refund(o, outcome);
+    perform private.fail_and_refund(o, outcome, p_notice_id);
     -- The vendor may deliver it all the same.
     d.next_requery_at := clock_timestamp() + interval '1 day';
   else
     update public.orders set status = 'pending', vendor_ref = o.vendor_ref, updated_at = now() where id = o.id;
     if o.created_at <= now() - patience then
-      perform private.hand_to_support(o);
+      perform private.hand_to_support(o, p_notice_id);
       d.next_requery_at := null;
     end if;
   end if;
@@ -95,7 +95,8 @@ begin
     next_requery_at = d.next_requery_at
   where order_id = o.id;
 
-  return (select private.order_reply(settled) from public.orders settled where id = o.id);
+  return (select private.order_reply(settled) from public.orders settled where id = o.id)
+    || private.push_of(p_notice_id);
 end $$;
 
 -- Hands out the orders that are due a re-query, each to one caller, and books their next one in case it dies.

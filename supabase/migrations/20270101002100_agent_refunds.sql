@@ -20,8 +20,8 @@ begin
   );
 end $$;
 
-create function public.refund_order(p_session_id uuid, p_order_id uuid, p_reason text) returns jsonb
-language plpgsql security definer set search_path = '' as $$
+create function public.refund_order(p_session_id uuid, p_order_id uuid, p_reason text, p_notice_id uuid default null)
+returns jsonb language plpgsql security definer set search_path = '' as $$
 declare
   acting_agent constant uuid := private.as_agent(private.user_of_session(p_session_id));
   customer_id constant uuid := (select user_id from public.orders where id = p_order_id);
@@ -35,12 +35,12 @@ begin
   perform private.lock_wallet(customer_id);
   select * into o from public.orders where id = p_order_id;
   if exists (select from private.agent_refunds where order_id = o.id and agent_id = acting_agent) then
-    return private.order_reply(o);
+    return private.order_reply(o) || private.push_of(p_notice_id);
   elsif o.status not in ('processing', 'pending') then
     return private.refusal('already_settled');
   end if;
   insert into private.agent_refunds (order_id, agent_id, reason) values (o.id, acting_agent, p_reason);
-  return public.settle_order(o.id, '{"outcome": "cancelled"}');
+  return public.settle_order(o.id, '{"outcome": "cancelled"}', p_notice_id);
 end $$;
 
 grant execute on function public.delivery_to_check, public.refund_order to service_role;

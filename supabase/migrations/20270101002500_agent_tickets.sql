@@ -62,8 +62,9 @@ end $$;
 
 grant execute on function public.ticket_queue, public.ticket_file, public.close_ticket to authenticated;
 
-create function public.answer_ticket(p_session_id uuid, p_ticket_id uuid, p_id uuid, p_message text) returns jsonb
-language plpgsql security definer set search_path = '' as $$
+create function public.answer_ticket(
+  p_session_id uuid, p_ticket_id uuid, p_id uuid, p_message text, p_notice_id uuid default null
+) returns jsonb language plpgsql security definer set search_path = '' as $$
 declare
   agent_id constant uuid := private.as_agent(private.user_of_session(p_session_id));
   ticket constant public.tickets := (select t from public.tickets t where id = p_ticket_id);
@@ -72,9 +73,9 @@ begin
   if refusal is not null then
     return refusal;
   elsif private.add_message(ticket.id, p_id, p_message, agent_id) then
-    perform private.notify(ticket.user_id, 'ticket', ticket.id, 'Support replied', ticket.subject);
+    perform private.notify(ticket.user_id, 'ticket', ticket.id, 'Support replied', ticket.subject, p_notice_id);
   end if;
-  return '{}';
+  return private.push_of(p_notice_id);
 end $$;
 
 grant execute on function public.answer_ticket to service_role;

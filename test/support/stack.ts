@@ -1,5 +1,7 @@
+import type { PushCommands } from '../../dev/pushRecorder.ts';
 import { runningStack } from '../../dev/stack/addresses.ts';
 import { gatewayControl } from '../fakes/gateway/control.ts';
+import { remoteControl, type Remote } from '../fakes/remoteControl.ts';
 import { vendorControl } from '../fakes/vendor/control.ts';
 
 export { runningStack };
@@ -12,4 +14,8 @@ export function vendor(): ReturnType<typeof vendorControl> {
 
 export function gateway(): ReturnType<typeof gatewayControl> {
   return gatewayControl(runningStack().gatewayUrl);
+}
+
+export function pushRecorder(): Remote<PushCommands> {
+  return remoteControl<PushCommands>(runningStack().pushUrl);
 }

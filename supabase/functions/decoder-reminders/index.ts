@@ -1,4 +1,5 @@
 import { startNextBatch } from '../_shared/batches.ts';
+import { callAndPush } from '../_shared/callAndPush.ts';
 import { callDatabase } from '../_shared/database.ts';
 import type { SavedDecoder } from '../_shared/domain/decoders.ts';
 import { logFailure } from '../_shared/log.ts';
@@ -13,7 +14,7 @@ type DecoderToCheck = Pick<SavedDecoder, 'id' | 'provider' | 'number'>;
 /** The database decides from the vendor's answer whether a reminder is owed, and when to ask again. */
 async function check(vendor: Vendor, { id, provider, number }: DecoderToCheck): Promise<void> {
   const answer = await vendor.verify({ category: 'tv', provider, number });
-  await callDatabase('record_decoder_check', { p_id: id, p_answer: answer }).catch((error: unknown) =>
+  await callAndPush('record_decoder_check', { p_id: id, p_answer: answer }).catch((error: unknown) =>
     logFailure('decoder-check', error, { outcome: answer.outcome }),
   );
 }

@@ -1,4 +1,4 @@
-import { callDatabase } from '../_shared/database.ts';
+import { callAndPush } from '../_shared/callAndPush.ts';
 import { refundRequestSchema, type VendorCheck } from '../_shared/domain/agentRequests.ts';
 import { Refused } from '../_shared/domain/refusal.ts';
 import { checkOrder } from '../_shared/orders/checkOrder.ts';
@@ -17,6 +17,6 @@ serveSignedIn(refundRequestSchema, async ({ orderId, reason }, sessionId): Promi
       message: 'This order may still be on its way to the vendor. If not, it is refunded by itself within 10 minutes.',
     });
   }
-  await callDatabase('refund_order', { p_session_id: sessionId, p_order_id: orderId, p_reason: reason });
+  await callAndPush('refund_order', { p_session_id: sessionId, p_order_id: orderId, p_reason: reason });
   return { ...check, status: 'refunded' };
 });
