@@ -2,6 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'ng.shikena.app';
 const DEEP_EMERALD = '#064e3b';
+const EMERALD = '#047857';
+// As seen from android/app. Notifee adds it too late for a build that configures its projects on demand, as Expo's does.
+const NOTIFEE_LIBRARIES = '../../../node_modules/@notifee/react-native/android/libs';
 
 const config: ExpoConfig = {
   name: 'Shikena',
@@ -20,6 +23,7 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -38,8 +42,9 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/favicon.png', output: 'single', lang: 'en-NG' },
   plugins: [
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    ['expo-build-properties', { android: { usesCleartextTraffic: false, extraMavenRepos: [NOTIFEE_LIBRARIES] } }],
     ['expo-local-authentication', { faceIDPermission: 'Shikena uses Face ID to unlock your wallet.' }],
+    ['expo-notifications', { icon: './assets/notice-icon.png', color: EMERALD, defaultChannel: 'wallet' }],
     // Also keeps the sign-in out of a phone-to-phone transfer, which `allowBackup` does not govern.
     'expo-secure-store',
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 220, backgroundColor: DEEP_EMERALD }],

@@ -5,11 +5,11 @@ import { gradients, palette } from '../../mobile/src/theme/tokens.ts';
 
 const { tick, fullStop } = mark;
 
-function glyph(scale: number): string {
+function glyph(scale: number, stopColour: string = palette.orange[400]): string {
   return `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
     <path d="${tick.path}" fill="none" stroke="${palette.white}" stroke-width="${tick.width}"
       stroke-linecap="round" stroke-linejoin="round"/>
-    <circle cx="${fullStop.cx}" cy="${fullStop.cy}" r="${fullStop.r}" fill="${palette.orange[400]}"/>
+    <circle cx="${fullStop.cx}" cy="${fullStop.cy}" r="${fullStop.r}" fill="${stopColour}"/>
   </g>`;
 }
 
@@ -23,6 +23,8 @@ const PICTURES = [
   { file: 'icon.png', pixels: 1024, shapes: ground(0) + glyph(1) },
   // Android's launcher may crop all but the middle 61% of this one. It is the splash picture too.
   { file: 'adaptive-icon.png', pixels: 1024, shapes: glyph(0.68) },
+  // Android's status bar draws only the shape of this one.
+  { file: 'notice-icon.png', pixels: 96, shapes: glyph(1.35, palette.white) },
   { file: 'favicon.png', pixels: 48, shapes: ground(mark.cornerRadius) + glyph(1) },
 ];
 

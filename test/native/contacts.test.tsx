@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { leaveAccount } from '../../mobile/src/hooks/account';
 import { useContactsStore } from '../../mobile/src/stores/contacts';
 import { tracesOfContacts } from '../fakes/contacts/traces.ts';
 import { fakeContacts, untouchedContacts } from '../fakes/native/expo-contacts.ts';
 import { keychain } from '../fakes/native/expo-secure-store.ts';
-import { enterPin, fill, launchAsNewCustomer, tap } from './phone.tsx';
+import { enterPin, fill, launchAsNewCustomer, moveAppTo, tap } from './phone.tsx';
 
 beforeEach(() => {
   Object.assign(fakeContacts, untouchedContacts());
@@ -15,7 +15,7 @@ beforeEach(() => {
 
 function returnFromSettings(permission) {
   fakeContacts.permission = permission;
-  for (const [event, listener] of AppState.addEventListener.mock.calls) if (event === 'change') listener('active');
+  moveAppTo('active');
 }
 
 async function tapContacts() {

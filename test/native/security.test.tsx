@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { App } from '../../mobile/App';
 import { useDoor } from '../../mobile/src/stores/session';
 import { phoneLock, SecurityLevel } from '../fakes/native/expo-local-authentication.ts';
@@ -10,22 +9,9 @@ import { newCustomer } from '../support/customer.ts';
 import { lastEmailedCode } from '../support/mail.ts';
 import { randomPhone } from '../support/random.ts';
 import { sql } from '../support/sql.ts';
-import { enterPin, fill, launchAsNewCustomer, tap } from './phone.tsx';
+import { enterPin, fill, launchAsNewCustomer, stayAway, tap } from './phone.tsx';
 
 const LOCKED = 'Shikena is locked';
-
-const appStateListeners = new Set();
-AppState.addEventListener = (_, listener) => {
-  appStateListeners.add(listener);
-  return { remove: () => appStateListeners.delete(listener) };
-};
-
-function stayAway(minutes) {
-  act(() => appStateListeners.forEach((listener) => listener('background')));
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + minutes * 60_000);
-  act(() => appStateListeners.forEach((listener) => listener('active')));
-  clock.mockRestore();
-}
 
 function expectPicturesBlocked(blocked) {
   return waitFor(() => expect(picturesBlocked()).toEqual({ screenshots: blocked, appSwitcher: blocked }));

@@ -9,6 +9,10 @@ export const noticesQuery: PagedQuery<Notice> = {
   staleTime: 0,
 };
 
+export function newestUnreadNotices(most: number): Promise<Notice[]> {
+  return callDatabase('newest_unread_notices', { p_most: most });
+}
+
 /** Marks one notice read or, given none, all of them. */
 export async function readNotices(id?: string): Promise<void> {
   await callDatabase('read_notices', { p_id: id });

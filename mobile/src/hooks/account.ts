@@ -4,6 +4,7 @@ import { homeQuery } from '../api/home';
 import { openOfflineCache } from '../api/offlineCache';
 import { queryClient } from '../api/queryClient';
 import { reportCrashesAs } from '../device/crashReports';
+import { notices } from '../device/notices';
 import { forgetAwaitedCode, useAwaitedCode } from '../stores/awaitedCode';
 import { stopExpectingTransfer } from '../stores/expectedTransfer';
 import { usePreferences } from '../stores/preferences';
@@ -46,6 +47,7 @@ export async function enterAccount({ userId, owesPassword = false, beforeHome }:
 export async function leaveAccount({ endedBecause }: { endedBecause?: string } = {}): Promise<void> {
   reportCrashesAs(undefined);
   stopExpectingTransfer();
+  void notices.clearTray();
   const wiped = Promise.all([dropSignIn(), wipeOfflineCache?.(), ...userStores.map((store) => store.wipe())]);
   await Promise.all([wiped, useSession.setState({ ...NOBODY, endedBecause }, true)]);
 }

@@ -1,5 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { WithPhoneNotices } from '../components/Notices/WithPhoneNotices';
+import { usePushTokenFollowing } from '../hooks/pushToken';
 import { useHomeKeptFresh } from '../hooks/useHome';
 import { useSetUpStep } from '../hooks/useSetUpStep';
 import { useDoor, useSession } from '../stores/session';
@@ -40,7 +42,11 @@ function SignedInStack(): ReactNode {
         setUpScreen(step)
       ) : (
         <>
-          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen
+            name="Tabs"
+            component={Tabs}
+            layout={({ children }) => <WithPhoneNotices>{children}</WithPhoneNotices>}
+          />
           {purchaseScreens}
           {securityScreens}
           {supportScreens}
@@ -53,6 +59,7 @@ function SignedInStack(): ReactNode {
 export function RootNavigator(): ReactNode {
   const entering = useDoor((door) => door.entering);
   const userId = useSession((session) => (entering ? null : session.userId));
+  usePushTokenFollowing(userId);
   return (
     // The key drops one user's routes, and the drafts in them, before the next signs in.
     <NavigationContainer

@@ -1,0 +1,1 @@
+export { NO_NOTICES as notices } from './noNotices';
