@@ -23,7 +23,8 @@ export async function resumeAccount(): Promise<void> {
   await Promise.all([usePreferences.open(), useSession.open()]);
   const { userId } = useSession.getState();
   if (!userId) return useAwaitedCode.open();
-  await openUserData(userId);
+  // Still open if Android has only rebuilt the window. A second keeper would outlive the sign-out.
+  if (!wipeOfflineCache) await openUserData(userId);
   void queryClient.prefetchQuery({ ...homeQuery, staleTime: 0 });
 }
 
@@ -49,6 +50,7 @@ export async function leaveAccount({ endedBecause }: { endedBecause?: string } =
   stopExpectingTransfer();
   void notices.clearTray();
   const wiped = Promise.all([dropSignIn(), wipeOfflineCache?.(), ...userStores.map((store) => store.wipe())]);
+  wipeOfflineCache = undefined;
   await Promise.all([wiped, useSession.setState({ ...NOBODY, endedBecause }, true)]);
 }
 
