@@ -6,6 +6,39 @@ const EMERALD = '#047857';
 // As seen from android/app. Notifee adds it too late for a build that configures its projects on demand, as Expo's does.
 const NOTIFEE_LIBRARIES = '../../../node_modules/@notifee/react-native/android/libs';
 
+// Libraries ask for these on behalf of features that we do not use.
+const UNUSED_PERMISSIONS = [
+  'android.permission.WRITE_CONTACTS',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.SCHEDULE_EXACT_ALARM',
+  'android.permission.FOREGROUND_SERVICE',
+  'android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS',
+];
+
+// expo-notifications brings ShortcutBadger, to put a count on the app's icon. We set none.
+const BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'com.vivo.notification.permission.BADGE_ICON',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const config: ExpoConfig = {
   name: 'Shikena',
   slug: 'shikena',
@@ -29,16 +62,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: DEEP_EMERALD,
     },
-    // Libraries ask for these on behalf of features that we do not use.
-    blockedPermissions: [
-      'WRITE_CONTACTS',
-      'SYSTEM_ALERT_WINDOW',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      'READ_MEDIA_IMAGES',
-      'SCHEDULE_EXACT_ALARM',
-      'FOREGROUND_SERVICE',
-    ].map((permission) => `android.permission.${permission}`),
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...BADGE_PERMISSIONS],
   },
   web: { favicon: './assets/favicon.png', output: 'single', lang: 'en-NG' },
   plugins: [

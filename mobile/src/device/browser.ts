@@ -1,7 +1,10 @@
 import { openBrowserAsync } from 'expo-web-browser';
 
-/** Card details go into the system's browser, where the app cannot see them. */
+/**
+ * Card details go into the system's browser, unseen by the app.
+ * Ends as the page opens on Android, and as it closes on iOS.
+ */
 export async function openInBrowser(url: string): Promise<void> {
-  // Without a task of its own in Recents, Android closes the page when the user leaves to fetch their bank's code.
-  await openBrowserAsync(url, { showInRecents: true });
+  // By default Android gives the page a task of its own, which survives a trip to fetch the bank's code.
+  await openBrowserAsync(url);
 }
