@@ -3,6 +3,9 @@ import { defineConfig } from '@playwright/test';
 import { portsOf } from './dev/stack/ports.ts';
 import { folderOf } from './dev/stack/projectCopy.ts';
 
+// Other sizes are for looking at the screens, with SHIKENA_SHOTS.
+const [width = 0, height = 0] = (process.env.SHIKENA_SCREEN || '360x740').split('x').map(Number);
+
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '**/*.spec.ts',
@@ -15,7 +18,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     baseURL: `http://127.0.0.1:${portsOf('browser').app}`,
-    viewport: { width: 360, height: 740 },
+    viewport: { width, height },
     locale: 'en-NG',
     contextOptions: { reducedMotion: 'reduce' },
     timezoneId: 'Africa/Lagos',

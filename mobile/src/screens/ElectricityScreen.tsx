@@ -57,7 +57,7 @@ function MeterForm({ title, providers }: CatalogueFormProps): ReactNode {
         />
       )}
       <VerifyField form={meter} label="Meter number" hint={provider?.numberHelp} />
-      {meter.found && <AmountField form={amount} quickAmountsKobo={QUICK_AMOUNTS_KOBO} onSubmit={submit} />}
+      {meter.found && <AmountField autoFocus form={amount} quickAmountsKobo={QUICK_AMOUNTS_KOBO} onSubmit={submit} />}
     </ScreenFrame>
   );
 }

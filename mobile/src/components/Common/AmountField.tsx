@@ -7,9 +7,14 @@ import { Chip } from './Chip';
 import { FormField } from './FormField';
 import { Column, Row } from './Layout';
 
-type Props = { form: AmountForm; quickAmountsKobo: number[]; onSubmit: () => void };
+type Props = { form: AmountForm; quickAmountsKobo: number[]; autoFocus?: boolean; onSubmit: () => void };
 
-export function AmountField({ form: { control, setValue, range }, quickAmountsKobo, onSubmit }: Props): ReactNode {
+export function AmountField({
+  form: { control, setValue, range },
+  quickAmountsKobo,
+  autoFocus,
+  onSubmit,
+}: Props): ReactNode {
   const typed = parseNaira(useWatch({ control, name: 'amountKobo' }));
   return (
     <Column gap="sm">
@@ -18,6 +23,7 @@ export function AmountField({ form: { control, setValue, range }, quickAmountsKo
         name="amountKobo"
         label="Amount"
         prominent
+        autoFocus={autoFocus}
         inputMode="decimal"
         hint={`${formatNairaShort(range.minKobo)} to ${formatNairaShort(range.maxKobo)}`}
         leading={

@@ -33,7 +33,13 @@ export function CopyableValue({ label, value, shown = value, detail, copyLabel, 
         <AppText variant="label" ink="muted" centred>
           {label}
         </AppText>
-        <AppText selectable variant={shown.length > 12 ? 'large' : 'amount'} figures centred>
+        <AppText
+          selectable
+          variant={shown.length > 10 ? 'large' : 'amount'}
+          maxFontSizeMultiplier={1.3}
+          figures
+          centred
+        >
           {shown}
         </AppText>
         {detail && (

@@ -34,7 +34,10 @@ export function Field({
   return (
     <Column gap="xs">
       {!labelHidden && <AppText variant="label">{label}</AppText>}
-      <Row gap="sm" style={[styles.box, focused && styles.focused, !!error && styles.refused]}>
+      <Row
+        gap="sm"
+        style={[styles.box, !!trailing && styles.withControl, focused && styles.focused, !!error && styles.refused]}
+      >
         {leading}
         <TextInput
           aria-label={label}
@@ -73,13 +76,13 @@ export function FieldNote({ error, hint }: { error?: string; hint?: string }): R
 
 const useStyles = themedStyles((colours) => ({
   box: {
-    paddingLeft: space.md + space.hair,
-    paddingRight: space.xs,
+    paddingHorizontal: space.md + space.hair,
     backgroundColor: colours.surface,
     borderColor: colours.inputEdge,
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  withControl: { paddingRight: space.xs },
   focused: { borderColor: colours.action, outlineColor: colours.action, outlineWidth: 1, outlineStyle: 'solid' },
   refused: { borderColor: colours.ink.danger, outlineColor: colours.ink.danger },
   input: {

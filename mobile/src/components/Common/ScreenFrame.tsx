@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useColours';
 import { Backdrop } from './Backdrop';
 import { Column } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
@@ -25,6 +26,7 @@ type Props = {
 
 /** Owns the backdrop, safe area, header, offline banner, scrolling and keyboard of every screen. */
 export function ScreenFrame({ title, headerAction, header, footer, onRefresh, holdsList, children }: Props): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const inTab = use(BottomTabBarHeightContext) !== undefined;
   const scrolling = useScrolling(onRefresh);
@@ -50,11 +52,11 @@ export function ScreenFrame({ title, headerAction, header, footer, onRefresh, ho
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
   top: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
   // With very large text a footer scrolls, and leaves the screen some room.
-  bottom: { flexGrow: 0, flexShrink: 0, maxHeight: '68%' },
-  footer: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.md },
-});
+  bottom: { flexGrow: 0, flexShrink: 0, maxHeight: '68%', borderTopColor: colours.edge, borderTopWidth: 1 },
+  footer: { paddingHorizontal: space.gutter, paddingVertical: space.md },
+}));

@@ -20,7 +20,7 @@ export function BalanceCard({ balanceKobo, canFund }: Props): ReactNode {
   const hidden = usePreferences((preferences) => preferences.balanceHidden);
   return (
     <DeepCard style={styles.card}>
-      <Row style={styles.caption}>
+      <Row wrap style={styles.caption}>
         <AppText ink="onDeepMuted">Wallet balance</AppText>
         <IconButton
           icon={hidden ? Eye : EyeOff}
@@ -28,15 +28,6 @@ export function BalanceCard({ balanceKobo, canFund }: Props): ReactNode {
           label={hidden ? 'Show balance' : 'Hide balance'}
           onPress={() => usePreferences.setState({ balanceHidden: !hidden })}
         />
-      </Row>
-      <Row spread wrap>
-        {balanceKobo === undefined ? (
-          <View accessible role="img" aria-label="Balance not known yet" style={styles.unknown} />
-        ) : (
-          <AppText variant="amount" ink="onDeep" figures maxFontSizeMultiplier={1.2}>
-            {hidden ? '₦ • • • •' : formatNaira(balanceKobo)}
-          </AppText>
-        )}
         <Tappable disabled={!canFund} onPress={() => navigation.navigate('Fund')} style={styles.fund}>
           <Plus color={palette.emerald[950]} size={size.icon} />
           <AppText variant="strong" style={styles.fundText}>
@@ -44,21 +35,29 @@ export function BalanceCard({ balanceKobo, canFund }: Props): ReactNode {
           </AppText>
         </Tappable>
       </Row>
+      {balanceKobo === undefined ? (
+        <View accessible role="img" aria-label="Balance not known yet" style={styles.unknown} />
+      ) : (
+        <AppText variant="amount" ink="onDeep" figures maxFontSizeMultiplier={1.2}>
+          {hidden ? '₦ • • • •' : formatNaira(balanceKobo)}
+        </AppText>
+      )}
     </DeepCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.sm, paddingBottom: space.lg },
+  card: { gap: space.sm, paddingTop: space.md },
   caption: { gap: 0 },
   unknown: {
     width: 150,
-    height: typeScale.amount.fontSize,
+    height: typeScale.amount.lineHeight,
     backgroundColor: palette.white,
     borderRadius: radius.small,
     opacity: 0.18,
   },
   fund: {
+    marginLeft: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -15,6 +15,8 @@ import { IconBadge } from '../Common/IconBadge';
 import { Column, Row } from '../Common/Layout';
 import { SERVICE_LOOKS } from './serviceLooks';
 
+const NO_BREAK = '\u00a0';
+
 /** Money that never left, or never came, has no sign. */
 function signOf({ kind, status }: Receipt): '+' | '−' | '' {
   if (kind === 'funding') return status === 'success' ? '+' : '';
@@ -47,7 +49,7 @@ export function TransactionRow({ receipt, when = briefMomentText, onPress }: Pro
           </Row>
           <Row gap="sm" style={styles.line}>
             <AppText variant="caption" ink="muted" numberOfLines={2} style={styles.stretch}>
-              {[party, when(receipt.createdAt)].filter(Boolean).join(' · ')}
+              {[party, when(receipt.createdAt).replace(' ', NO_BREAK)].filter(Boolean).join(' · ')}
             </AppText>
             <AppText variant="caption" ink={status.tone}>
               {status.word}
