@@ -24,9 +24,9 @@ create function private.call_for_attention(
 ) returns void language plpgsql set search_path = '' as $$
 begin
   insert into private.attention_items (kind, subject, user_id, details) values (kind, subject, customer_id, details)
-  -- Only the float can run out again on the day that it was put right.
+  -- Only these outlast a closing: the float can run out again that day, and a note does not settle an order.
   on conflict on constraint one_item_a_trouble do update set closed_at = null
-  where attention_items.kind = 'low_float' and attention_items.closed_at is not null;
+  where attention_items.kind in ('low_float', 'order_unanswered') and attention_items.closed_at is not null;
 end $$;
 
 -- Money that arrived and was not credited. Its `details` are the signed webhook's.

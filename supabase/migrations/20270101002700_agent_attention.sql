@@ -56,6 +56,10 @@ begin
   -- Or its customer would read "We are checking this payment" for ever.
   update public.fundings set held_at = null, status = 'failed', settled_at = now()
   where private.is_held_payment(item) and gateway_ref = item.subject and status <> 'success';
+
+  -- Its customer is still owed a delivery or a refund. If tomorrow's answer is neither, the item comes back.
+  update private.deliveries set next_requery_at = now() + interval '1 day'
+  where item.kind = 'order_unanswered' and order_id = (select id from public.orders where reference = item.subject);
   return '{}';
 end $$;
 

@@ -1,12 +1,12 @@
 import { CATEGORIES } from '@shikena/domain/catalogue';
 import { newAgent, refundAs } from '../../support/agent.ts';
 import { movesOf } from '../../support/books.ts';
-import { receiptNow } from '../../support/orders.ts';
+import { receiptNow, requeryAfter } from '../../support/orders.ts';
 import { buySample } from '../../support/purchases.ts';
 import { vendor } from '../../support/stack.ts';
 import { flaggedOrder } from '../../support/troubles.ts';
 import { ask, atOnce, auditedCustomer, balanceOf, OPENING_KOBO, refusedWith } from '../audited.ts';
-import { everyRow } from './desk.ts';
+import { everyRow, lookUp } from './desk.ts';
 
 let agent;
 beforeAll(async () => {
@@ -31,6 +31,23 @@ it.each([
 
   expect((await receiptNow(customer, order)).status).toBe(reply.status);
   expect(await isListed(order)).toBe(truth === 'pending');
+});
+
+it.each([
+  ['failed', 'refunded'],
+  ['pending', 'pending'],
+])('asks about a flagged order a day after its item was closed, and acts on %s', async (truth, status) => {
+  const customer = await auditedCustomer();
+  const order = await flaggedOrder(customer);
+  const [item] = (await lookUp(agent, order.reference)).attention;
+  await ask(agent, 'close_attention_item', { p_id: item.id, p_note: 'The vendor is looking into it' });
+  expect(await isListed(order)).toBe(false);
+
+  await vendor().resolve(order.recipient, truth);
+  await requeryAfter(order, '25 hours');
+
+  expect((await receiptNow(customer, order)).status).toBe(status);
+  expect(await isListed(order)).toBe(status === 'pending');
 });
 
 it.each(CATEGORIES)('refunds a stuck %s order once, and records who did it and why', async (category) => {

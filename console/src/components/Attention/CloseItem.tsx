@@ -9,7 +9,7 @@ import { FormField } from '../Common/FormField';
 
 function consequenceOf({ kind, creditable }: AttentionItem): string {
   if (kind === 'order_unanswered') {
-    return 'The order stays pending, the customer is not refunded, and nobody is reminded of it again.';
+    return 'The order stays pending. The vendor is asked again in a day, and it comes back here unless that settles it.';
   }
   return creditable
     ? 'No wallet is credited. Lookup still finds the payment by its reference, should that change.'
