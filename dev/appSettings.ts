@@ -9,9 +9,19 @@ export function hasServerSettings(): boolean {
   return SERVER_SETTINGS.some((name) => process.env[name]);
 }
 
+/** Supabase's secret keys have a prefix, and its legacy ones are tokens that name their role. */
+function isSecretKey(key: string): boolean {
+  return key.includes('sb_secret_') || Buffer.from(key.split('.')[1] ?? '', 'base64url').includes('service_role');
+}
+
 export function insistOnServerSettings(): void {
   const missing = SERVER_SETTINGS.filter((name) => !process.env[name]);
   if (missing.length > 0) throw new SetupProblem(`Set ${missing.join(' and ')} in the environment or in .env.`);
+  if (isSecretKey(process.env.EXPO_PUBLIC_SUPABASE_KEY ?? '')) {
+    throw new SetupProblem(
+      'EXPO_PUBLIC_SUPABASE_KEY holds a secret key, which anyone could read from the app. Use the publishable key.',
+    );
+  }
 }
 
 /** Drops the developer's own app settings too, so that a local run reports nothing to a real service. */

@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'ng.shikena.app';
+// Both stores want a higher one with each upload.
+const BUILD_NUMBER = 1;
 const DEEP_EMERALD = '#064e3b';
 const EMERALD = '#047857';
 // As seen from android/app. Notifee adds it too late for a build that configures its projects on demand, as Expo's does.
@@ -49,12 +51,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     // Local networking lets a development build reach Metro. It opens no address on the internet.
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {

@@ -8,6 +8,7 @@ test('Auth is set to the limits that the screens state', () => {
   expect(auth).toMatchObject({
     minimum_password_length: SHORTEST_PASSWORD,
     email: {
+      enable_confirmations: true,
       otp_length: EMAILED_CODE.digits,
       otp_expiry: EMAILED_CODE.lastsMinutes * 60,
       max_frequency: `${EMAILED_CODE.resendAfterSeconds}s`,

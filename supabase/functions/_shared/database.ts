@@ -1,14 +1,15 @@
 import { createClient, type SupabaseClient } from '@supabase/supabase-js';
 import type { Database } from './domain/database.types.ts';
 import { answerOf, type DatabaseCall } from './domain/databaseReply.ts';
-import { setting } from './settings.ts';
+import { MissingSetting, setting } from './settings.ts';
 
 const DEADLINE_MS = 10_000;
 
-const secretKeys: { default: string } = JSON.parse(setting('SUPABASE_SECRET_KEYS'));
+const secretKey: string = JSON.parse(setting('SUPABASE_SECRET_KEYS')).default;
+if (!secretKey) throw new MissingSetting('SUPABASE_SECRET_KEYS.default');
 
 export function newServiceClient(headers: Record<string, string> = {}): SupabaseClient<Database> {
-  return createClient(setting('SUPABASE_URL'), secretKeys.default, {
+  return createClient(setting('SUPABASE_URL'), secretKey, {
     auth: { persistSession: false, autoRefreshToken: false },
     global: {
       headers,
