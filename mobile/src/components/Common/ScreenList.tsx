@@ -1,7 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, InteractionManager, Platform, StyleSheet, type FlatListProps } from 'react-native';
 import { space } from '../../theme/tokens';
 import { useScrolling } from './useScrolling';
+
+// In a browser a list adds rows in idle time, which Chromium can withhold for good. With a deadline it uses a timer.
+if (Platform.OS === 'web') InteractionManager.setDeadline(16);
 
 export type ScreenListProps<Item> = Omit<FlatListProps<Item>, 'onRefresh'> & {
   onRefresh?: () => Promise<unknown>;
