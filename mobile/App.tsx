@@ -8,12 +8,12 @@ import { missingSettings } from './src/api/settings';
 import { CrashBoundary } from './src/components/Common/CrashBoundary';
 import { Toasts } from './src/components/Common/Toasts';
 import { LockGate } from './src/components/SignIn/LockGate';
+import { useChosenColours } from './src/hooks/useChosenColours';
 import { useLaunch } from './src/hooks/useLaunch';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { CrashedScreen } from './src/screens/CrashedScreen';
 import { LockedScreen } from './src/screens/LockedScreen';
 import { MissingSettingsScreen } from './src/screens/MissingSettingsScreen';
-import { useChosenColours } from './src/theme/useChosenColours';
 import { ColoursContext } from './src/theme/useColours';
 
 void preventAutoHideAsync();

@@ -265,7 +265,8 @@ test('the next account on the phone sees nothing of the last', async ({ page }) 
   await enterPin(page, first.pin);
   await button(page, 'Done').click();
   await signOut(page);
-  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual(['shikena.v1.session']);
+  const storedKeys = () => page.evaluate(() => Object.keys(localStorage).sort());
+  await expect.poll(storedKeys).toEqual(['shikena.v1.preferences', 'shikena.v1.session']);
 
   await signIn(page, await newCustomer());
   await expect(shown(page, '₦0.00')).toBeVisible();

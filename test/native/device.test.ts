@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import Bugsnag from '@bugsnag/expo';
 import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
-import { AppState, Linking, Platform } from 'react-native';
+import { Appearance, AppState, Linking, Platform } from 'react-native';
 import { tray } from '../fakes/native/@notifee+react-native.ts';
 import { phoneLock } from '../fakes/native/expo-local-authentication.ts';
 import { setConnected } from '../fakes/native/expo-network.ts';
@@ -30,6 +30,11 @@ const EXERCISES = {
   },
   async clipboard({ copyText }) {
     expect([await copyText('0111'), setStringAsync.mock.calls]).toEqual([true, [['0111']]]);
+  },
+  colourScheme({ colourPhoneParts }) {
+    const told = jest.spyOn(Appearance, 'setColorScheme');
+    ['dark', 'system'].forEach(colourPhoneParts);
+    expect(told.mock.calls).toEqual([['dark'], ['unspecified']]);
   },
   async contacts({ checkContactsAccess, requestContactsAccess, readContactsPage }) {
     expect([await checkContactsAccess(), await requestContactsAccess()]).toEqual(['unasked', 'all']);

@@ -20,6 +20,8 @@ export function useCardFunding(forOrder: boolean): UseMutationResult<FundingSess
     async onSuccess({ checkoutUrl, receipt }) {
       if (!navigation.isFocused()) return;
       await openInBrowser(checkoutUrl);
+      // On iOS the page opens over the app, which never leaves the front.
+      quickenPolling();
       navigation.replace('Receipt', { id: receipt.id, justPaid: true, forOrder });
     },
   });

@@ -65,6 +65,9 @@ export const size = {
 
 export const fonts = { title: 'PlusJakartaSans-Bold', regular: 'Inter-Regular', strong: 'Inter-SemiBold' } as const;
 
+/** How far the phone's text size may enlarge what has no room to wrap. */
+export const textGrowth = { tight: 1.3, amount: 1.2 } as const;
+
 /** People's names take an Inter style: Plus Jakarta Sans lacks the Hausa letters ɓ, ɗ, ƙ and ƴ. */
 export const typeScale = {
   amount: { fontFamily: fonts.strong, fontSize: 32, lineHeight: 40, letterSpacing: -0.8 },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Colours } from '../../theme/colours';
-import { typeScale } from '../../theme/tokens';
+import { textGrowth, typeScale } from '../../theme/tokens';
 import { useColours } from '../../theme/useColours';
 
 type Props = TextProps & {
@@ -10,12 +10,27 @@ type Props = TextProps & {
   centred?: boolean;
   /** Digits of equal width, for money and for numbers that people compare. */
   figures?: boolean;
+  /** Has no room to wrap, so it grows only so far with the phone's text size. */
+  tight?: boolean;
 };
 
-export function AppText({ variant = 'body', ink = 'plain', centred, figures, style, ...rest }: Props): ReactNode {
+export function AppText({
+  variant = 'body',
+  ink = 'plain',
+  centred,
+  figures,
+  tight,
+  style,
+  ...rest
+}: Props): ReactNode {
   const color = useColours().ink[ink];
+  const growth = variant === 'amount' ? textGrowth.amount : tight ? textGrowth.tight : undefined;
   return (
-    <Text {...rest} style={[styles[variant], { color }, centred && styles.centred, figures && styles.figures, style]} />
+    <Text
+      {...rest}
+      maxFontSizeMultiplier={growth}
+      style={[styles[variant], { color }, centred && styles.centred, figures && styles.figures, style]}
+    />
   );
 }
 

@@ -33,13 +33,7 @@ export function CopyableValue({ label, value, shown = value, detail, copyLabel, 
         <AppText variant="label" ink="muted" centred>
           {label}
         </AppText>
-        <AppText
-          selectable
-          variant={shown.length > 10 ? 'large' : 'amount'}
-          maxFontSizeMultiplier={1.3}
-          figures
-          centred
-        >
+        <AppText selectable variant={shown.length > 10 ? 'large' : 'amount'} tight figures centred>
           {shown}
         </AppText>
         {detail && (

@@ -26,5 +26,5 @@ export function FactList({ facts }: { facts: Fact[] }): ReactNode {
 const useStyles = themedStyles((colours) => ({
   fact: { alignItems: 'flex-start', rowGap: 0 },
   sum: { paddingTop: space.sm, borderTopColor: colours.edge, borderTopWidth: 1 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', textAlign: 'right' },
 }));

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { fonts, radius, size, space, typeScale } from '../../theme/tokens';
+import { fonts, radius, size, space, textGrowth, typeScale } from '../../theme/tokens';
 import { themedStyles, useColours } from '../../theme/useColours';
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
@@ -47,6 +47,7 @@ export function Field({
           placeholderTextColor={colours.placeholder}
           cursorColor={colours.action}
           keyboardAppearance={colours.scheme}
+          maxFontSizeMultiplier={prominent ? textGrowth.tight : undefined}
           {...input}
           onFocus={(event) => {
             setFocused(true);

@@ -39,7 +39,7 @@ export function PinPad({ prompt, error, onComplete, onForgot }: Props): ReactNod
 
   const digitKey = (digit: string): ReactNode => (
     <TappableCard key={digit} onPress={() => edit((digits) => digits + digit)} style={styles.key}>
-      <AppText variant="large" maxFontSizeMultiplier={1.4}>
+      <AppText variant="large" tight>
         {digit}
       </AppText>
     </TappableCard>
@@ -75,7 +75,7 @@ export function PinPad({ prompt, error, onComplete, onForgot }: Props): ReactNod
       <Row gap="sm">
         {onForgot ? (
           <Tappable onPress={onForgot} style={[styles.key, styles.bareKey]}>
-            <AppText variant="label" ink="brand" centred maxFontSizeMultiplier={1.2}>
+            <AppText variant="label" ink="brand" centred tight>
               Forgot PIN?
             </AppText>
           </Tappable>

@@ -13,7 +13,7 @@ export function ScreenHeader({ title, withBack, action }: Props): ReactNode {
     <Row>
       {withBack && <IconButton raised icon={ArrowLeft} label="Back" onPress={navigation.goBack} />}
       <Column fill>
-        <AppText role="heading" aria-level={1} variant={withBack ? 'title' : 'display'} maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" aria-level={1} variant={withBack ? 'title' : 'display'} tight>
           {title}
         </AppText>
       </Column>

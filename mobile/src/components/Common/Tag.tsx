@@ -26,5 +26,5 @@ export function ProviderTag({ code, name }: { code: string; name: string }): Rea
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: space.sm, paddingVertical: space.hair, borderRadius: radius.small },
+  pill: { maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: space.hair, borderRadius: radius.small },
 });

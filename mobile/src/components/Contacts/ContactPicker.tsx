@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { useLocked } from '../../hooks/appLock';
 import type { Recipient } from '../../hooks/useRecipient';
 import { IconButton } from '../Common/IconButton';
 import { ScreenFrame } from '../Common/ScreenFrame';
@@ -18,9 +19,11 @@ export function ContactPicker({ recipient }: { recipient: Recipient }): ReactNod
   const [search, setSearch] = useState('');
   // The typed letter shows first, and the rows follow.
   const settledSearch = useDeferredValue(search.trim());
+  // A modal is a window of its own, so it is not hidden with the app.
+  const locked = useLocked();
   const { close } = recipient.contacts;
   return (
-    <Modal aria-label={TITLE} statusBarTranslucent navigationBarTranslucent onRequestClose={close}>
+    <Modal aria-label={TITLE} visible={!locked} statusBarTranslucent navigationBarTranslucent onRequestClose={close}>
       <ScreenFrame
         holdsList
         header={

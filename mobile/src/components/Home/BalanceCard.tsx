@@ -38,7 +38,7 @@ export function BalanceCard({ balanceKobo, canFund }: Props): ReactNode {
       {balanceKobo === undefined ? (
         <View accessible role="img" aria-label="Balance not known yet" style={styles.unknown} />
       ) : (
-        <AppText variant="amount" ink="onDeep" figures maxFontSizeMultiplier={1.2}>
+        <AppText variant="amount" ink="onDeep" figures>
           {hidden ? '₦ • • • •' : formatNaira(balanceKobo)}
         </AppText>
       )}

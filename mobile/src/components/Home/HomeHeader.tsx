@@ -25,10 +25,10 @@ export function HomeHeader({ home }: { home: HomeSummary | undefined }): ReactNo
   return (
     <Row gap="sm">
       <Column fill style={styles.greeting}>
-        <AppText variant="caption" ink="muted" maxFontSizeMultiplier={1.4}>
+        <AppText variant="caption" ink="muted" tight>
           {greeting}
         </AppText>
-        <AppText role="heading" aria-level={1} variant="large" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" aria-level={1} variant="large" numberOfLines={1} tight>
           {home?.profile.fullName.split(' ')[0] ?? 'Welcome'}
         </AppText>
       </Column>

@@ -34,10 +34,10 @@ export function Timeline({ order }: { order: OrderReceipt }): ReactNode {
       {stepsOf(order).map(({ title, detail, tone }) => (
         <Column key={title} accessible role="listitem" fill gap="hair">
           <View style={[styles.bar, tone && { backgroundColor: fill[tone] }]} />
-          <AppText variant="label" centred>
+          <AppText variant="label" centred tight>
             {title}
           </AppText>
-          <AppText variant="caption" ink="muted" centred>
+          <AppText variant="caption" ink="muted" centred tight>
             {detail}
           </AppText>
         </Column>

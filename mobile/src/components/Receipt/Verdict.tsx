@@ -36,7 +36,7 @@ export function Verdict({ receipt, headline, explanation }: Props): ReactNode {
           <Icon color={colours.solid} size={28} strokeWidth={3} />
         </View>
       </View>
-      <AppText variant="amount" figures maxFontSizeMultiplier={1.2}>
+      <AppText variant="amount" figures>
         {formatNaira(sumOf(receipt))}
       </AppText>
       <AppText role="heading" aria-level={2} variant="heading" centred>

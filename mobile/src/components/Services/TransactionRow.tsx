@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useRecipientName } from '../../hooks/useContacts';
 import { useOpenReceipt } from '../../hooks/useOpenReceipt';
 import { gradients, space } from '../../theme/tokens';
+import { useLargeText } from '../../theme/useLargeText';
 import { briefMomentText } from '../../wording/dates';
 import { recipientText, transactionTitle } from '../../wording/purchases';
 import { statusOf } from '../../wording/statuses';
@@ -33,22 +34,23 @@ export function TransactionRow({ receipt, when = briefMomentText, onPress }: Pro
   const party = isOrder ? (savedName ?? recipientText(receipt)) : `By ${receipt.channel}`;
   const status = statusOf(receipt);
   const sign = signOf(receipt);
+  const [line, stretch] = useLargeText() ? [styles.stacked] : [styles.line, styles.stretch];
   return (
     <TappableCard onPress={() => (onPress ?? openReceipt)(receipt)}>
       <LinearGradient colors={gradients.rowEdge} style={styles.edge} />
       <Row style={styles.content}>
         <IconBadge icon={SERVICE_LOOKS[isOrder ? receipt.category : 'funding'].icon} />
         <Column fill gap="hair">
-          <Row gap="sm" style={styles.line}>
-            <AppText variant="strong" numberOfLines={2} style={styles.stretch}>
+          <Row gap="sm" style={line}>
+            <AppText variant="strong" numberOfLines={2} style={stretch}>
               {transactionTitle(receipt)}
             </AppText>
             <AppText variant="strong" ink={sign === '+' ? 'success' : sign ? 'plain' : 'muted'} figures>
               {sign + formatNairaShort(sumOf(receipt))}
             </AppText>
           </Row>
-          <Row gap="sm" style={styles.line}>
-            <AppText variant="caption" ink="muted" numberOfLines={2} style={styles.stretch}>
+          <Row gap="sm" style={line}>
+            <AppText variant="caption" ink="muted" numberOfLines={2} style={stretch}>
               {[party, when(receipt.createdAt).replace(' ', NO_BREAK)].filter(Boolean).join(' · ')}
             </AppText>
             <AppText variant="caption" ink={status.tone}>
@@ -66,4 +68,5 @@ const styles = StyleSheet.create({
   content: { gap: space.sm + space.hair, padding: space.md, paddingLeft: space.md + space.hair },
   line: { alignItems: 'flex-start' },
   stretch: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
 });

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useLocked } from '../../hooks/appLock';
 
 /** Covers an open sheet too. iOS would refuse to show a second modal beside one. */
 function OverEverything({ children }: { children: ReactNode }): ReactNode {
+  useEffect(() => Keyboard.dismiss(), []);
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal

@@ -25,7 +25,7 @@ export function AddOnChoices({ bouquet, chosen, onChoose }: Props): ReactNode {
           <AppText variant={offered === chosen ? 'strong' : 'body'} style={styles.addOns}>
             {addOnsText(offered)}
           </AppText>
-          <AppText ink="muted" figures>
+          <AppText ink="muted" figures tight>
             {surchargeText(offered, bouquet)}
           </AppText>
         </Tappable>
