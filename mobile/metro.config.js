@@ -9,4 +9,8 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
+// Its resolvers ask for its CommonJS build and our components for its ES one, which would put both in the app.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(name === 'react-hook-form' ? { ...context, isESMImport: false } : context, name, platform);
+
 module.exports = config;

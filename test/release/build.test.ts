@@ -5,6 +5,7 @@ import { LOCAL_SUPPORT_EMAIL } from '../../dev/appSettings.ts';
 import { SAMPLE_AGENT, SAMPLE_CUSTOMER } from '../../dev/testLogins.ts';
 import { SAMPLE_BOOK } from '../fakes/contacts/sampleBook.ts';
 import { FAILING_PHONE } from '../fakes/vendor/specialNumbers.ts';
+import { androidPayload, MOST_PAYLOAD_MB } from '../support/androidPayload.ts';
 import { npmRun } from './npmRun.ts';
 
 const SETTINGS = {
@@ -40,6 +41,13 @@ test.each(Object.keys(SETTINGS))('a build without %s fails by that name', async 
   await expect(npmRun('build', [], { ...SETTINGS, [name]: '' })).rejects.toThrow(`Set ${name} in`);
 });
 
+test.each([
+  ['a secret key', 'sb_secret_of-the-release-check'],
+  ['a legacy service key', `e30.${Buffer.from('{"role":"service_role"}').toString('base64url')}.signature`],
+])('a build with %s in place of the publishable one is refused', async (_, key) => {
+  await expect(npmRun('build', [], { ...SETTINGS, EXPO_PUBLIC_SUPABASE_KEY: key })).rejects.toThrow('a secret key');
+});
+
 describe('the release bundles', () => {
   let out: string;
 
@@ -54,6 +62,10 @@ describe('the release bundles', () => {
   }, 600_000);
 
   afterAll(() => rmSync(out, { recursive: true }));
+
+  test('for Android stay within their size', () => {
+    expect(androidPayload(path.join(out, 'phone')).wholeMb).toBeLessThanOrEqual(MOST_PAYLOAD_MB);
+  });
 
   function textIn(folder: string): string {
     return readdirSync(path.join(out, folder), { recursive: true, withFileTypes: true })

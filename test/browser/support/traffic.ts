@@ -1,10 +1,9 @@
 import type { Page, Request } from '@playwright/test';
-import { waitUntil } from '../../dev/waitUntil.ts';
-import { WHOLE_SERVER } from '../../test/browser/support/signal.ts';
-import type { Span } from './statistics.ts';
+import { waitUntil } from '../../../dev/waitUntil.ts';
+import { WHOLE_SERVER } from './signal.ts';
 
 /** A request to Supabase, such as `rpc/home`. `bytes` is both bodies, uncompressed. Times are since the epoch. */
-export type Exchange = Span & { path: string; bytes: number };
+export type Exchange = { path: string; bytes: number; startedAt: number; endedAt: number };
 
 const QUIET_MS = 1_000;
 

@@ -1,8 +1,8 @@
 import { AIRTIME_CODE } from '@shikena/domain/catalogue';
 import { AIRTIME_RANGE, type OrderItem } from '@shikena/domain/order';
-import { accepted } from '../../test/support/client.ts';
-import { newCustomer, type Customer, type OrderReply } from '../../test/support/customer.ts';
-import { randomPhone } from '../../test/support/random.ts';
+import { accepted } from './client.ts';
+import { newCustomer, type Customer, type OrderReply } from './customer.ts';
+import { randomPhone } from './random.ts';
 
 export const TOP_UP_KOBO = AIRTIME_RANGE.minKobo;
 // Fills both Home's list and the recent numbers, so that Home is as heavy as it gets.
