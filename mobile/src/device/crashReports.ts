@@ -1,5 +1,6 @@
 import Bugsnag, { type Event } from '@bugsnag/expo';
 import { configure as configureNetInfo } from '@react-native-community/netinfo';
+import { watchNetwork } from './network';
 
 /** The two addresses are for a Bugsnag of one's own. Left empty, reports go to the hosted one. */
 export type CrashReportSettings = { key: string; notifyUrl: string; sessionsUrl: string };
@@ -16,6 +17,10 @@ export function startCrashReports({ key, notifyUrl, sessionsUrl }: CrashReportSe
   if (!key) return;
   // Bugsnag watches the connection through NetInfo, which would otherwise spend data on probing the internet.
   configureNetInfo({ reachabilityShouldRun: () => false });
+  let isConnected = true;
+  watchNetwork((connected) => {
+    isConnected = connected;
+  });
   Bugsnag.start({
     apiKey: key,
     ...((notifyUrl || sessionsUrl) && { endpoints: { notify: notifyUrl, sessions: sessionsUrl } }),
@@ -23,7 +28,8 @@ export function startCrashReports({ key, notifyUrl, sessionsUrl }: CrashReportSe
     // Breadcrumbs would carry logs and request addresses.
     enabledBreadcrumbTypes: [],
     redactedKeys: [PRIVATE_KEYS],
-    onError: removePrivateText,
+    // A callback that returns false discards the event, which Bugsnag would otherwise queue on disk while offline.
+    onError: [() => isConnected, removePrivateText],
     logger: null,
   });
 }
