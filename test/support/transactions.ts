@@ -15,8 +15,8 @@ export async function rolledBack<Result>(work: (query: Query) => Promise<Result>
   }
 }
 
-/** Waits until a call is stuck behind this transaction's locks, and returns the process that runs it. */
-export async function blockedBy(query: Query): Promise<number> {
+/** Waits until a backend blocks on a lock held by the transaction of `query`, and returns that backend's pid. */
+async function waitForBlockedPid(query: Query): Promise<number> {
   const [holder] = await query('select pg_backend_pid() as pid');
   return waitUntil('a call waits for the lock', async () => {
     const [waiter] = await sql('select pid from pg_locks where not granted and $1 = any (pg_blocking_pids(pid))', [
@@ -31,7 +31,7 @@ export function failingAt<Result>(lock: string, params: unknown[], call: () => P
   return rolledBack(async (query) => {
     await query(lock, params);
     const result = call();
-    await sql('select pg_cancel_backend($1)', [await blockedBy(query)]);
+    await sql('select pg_cancel_backend($1)', [await waitForBlockedPid(query)]);
     return result;
   });
 }

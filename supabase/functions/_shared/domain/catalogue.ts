@@ -7,7 +7,7 @@ export type Category = (typeof CATEGORIES)[number];
 export const AIRTIME_CODE = 'airtime';
 
 /** What sets one product apart from its neighbours. Screens filter and group by these alone. */
-export const productTraitsSchema = z.object({
+const productTraitsSchema = z.object({
   sizeMb: z.number().positive().optional(),
   restriction: z.enum(['night', 'social', 'router']).optional(),
   /** Products that differ only in add-ons, reception or period share a bouquet. */

@@ -26,9 +26,9 @@ export const emailSchema = z
   );
 
 /** Passwords are never trimmed: a space at either end is part of one. */
-export const currentPasswordSchema = z.string().min(1, 'Enter your password.');
+const currentPasswordSchema = z.string().min(1, 'Enter your password.');
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .min(SHORTEST_PASSWORD, `Use at least ${SHORTEST_PASSWORD} characters.`)
   .refine(
