@@ -7,24 +7,28 @@ import { AppText } from './AppText';
 import { Column } from './Layout';
 
 export function FactList({ facts }: { facts: Fact[] }): ReactNode {
-  const styles = useStyles();
   return (
     <Column role="list" gap="sm">
-      {facts.map(({ label, value, sum }) => (
-        <View key={label} accessible role="listitem" style={[styles.row, sum && styles.sum]}>
-          <AppText variant={sum ? 'strong' : 'body'} ink={sum ? 'plain' : 'muted'}>
-            {label}
-          </AppText>
-          <AppText
-            variant="strong"
-            figures={!/[a-z]/.test(value)}
-            style={[styles.value, value.includes(' ') && styles.multiWordValue]}
-          >
-            {value}
-          </AppText>
-        </View>
+      {facts.map((fact) => (
+        <FactRow key={fact.label} {...fact} />
       ))}
     </Column>
+  );
+}
+
+function FactRow({ label, value, sum }: Fact): ReactNode {
+  const styles = useStyles();
+  const hasWords = /[a-z]/.test(value);
+  const isMultiWord = hasWords && value.includes(' ');
+  return (
+    <View accessible role="listitem" style={[styles.row, sum && styles.sum]}>
+      <AppText variant={sum ? 'strong' : 'body'} ink={sum ? 'plain' : 'muted'}>
+        {label}
+      </AppText>
+      <AppText variant="strong" figures={!hasWords} style={[styles.value, isMultiWord && styles.multiWordValue]}>
+        {value}
+      </AppText>
+    </View>
   );
 }
 
@@ -32,6 +36,6 @@ const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.md },
   sum: { paddingTop: space.sm, borderTopColor: colours.edge, borderTopWidth: 1 },
   value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', textAlign: 'right' },
-  // Wraps beside the label. A value with no space, such as a reference, moves to the next line unbroken.
-  multiWordValue: { flexBasis: '55%' },
+  // Wraps beside the label. Any other value that overflows, such as a reference, moves to the next line unbroken.
+  multiWordValue: { flexBasis: '50%' },
 }));
