@@ -86,7 +86,15 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     started.push(announceStack(addresses));
     await functionsListening(addresses);
     if (options.functionSettings?.VENDOR_URL !== '') await syncCatalogue(addresses);
-    return { ...addresses, stop, restart: () => supabase.restart().then(() => functionsListening(addresses)) };
+    return {
+      ...addresses,
+      stop,
+      async restart() {
+        await supabase.restart();
+        await functionsListening(addresses);
+        await warmUpDataApi(addresses);
+      },
+    };
   } catch (error) {
     await stop();
     throw error;
@@ -102,6 +110,12 @@ async function functionsListening({ url }: StackAddresses): Promise<void> {
   const answersNotFound = async (): Promise<boolean> =>
     (await fetch(`${url}/functions/v1/no-such-function`, { method: 'HEAD' })).status === 404;
   await waitUntil('the functions listen', answersNotFound, FUNCTIONS_START_MS);
+}
+
+/** The emulator runs GRANTs on its first data request. Concurrent first requests fail with SQLSTATE XX000. */
+async function warmUpDataApi({ url, publishableKey }: StackAddresses): Promise<void> {
+  const response = await fetch(`${url}/rest/v1/products?limit=1`, { headers: { apikey: publishableKey } });
+  await response.text();
 }
 
 async function syncCatalogue({ mailbox }: StackAddresses): Promise<void> {
