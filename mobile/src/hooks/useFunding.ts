@@ -10,7 +10,7 @@ import { takeReceipt } from '../api/receipts';
 import { openInBrowser } from '../device/browser';
 import type { Navigation } from '../navigation/routes';
 import { stopExpectingTransfer } from '../stores/expectedTransfer';
-import { useWatchedHome } from './useHome';
+import { usePolledHome } from './useHome';
 
 /** Sends the user to the gateway's page, with the funding's pending receipt waiting for their return. */
 export function useCardFunding(forOrder: boolean): UseMutationResult<FundingSession, Error, FundingRequest> {
@@ -34,7 +34,7 @@ function isArrivedTransfer(receipt: Receipt): boolean {
 /** Watches for a bank transfer while its account is on screen, and opens its receipt when it lands. */
 export function useTransferWatch(forOrder: boolean): void {
   const navigation = useNavigation<Navigation>();
-  const transactions = useWatchedHome({ always: true }).data?.transactions ?? [];
+  const transactions = usePolledHome({ always: true }).data?.transactions ?? [];
   const [knownIds] = useState(() => transactions.map(({ id }) => id));
   const arrived = transactions.find((receipt) => isArrivedTransfer(receipt) && !knownIds.includes(receipt.id));
 

@@ -27,13 +27,13 @@ function willSettleSoon(receipt: Receipt): boolean {
   return isOpen(receipt) && !('flagged' in receipt);
 }
 
-/** Also polls, while this screen is in sight and money is on its way in or out. */
-export function useWatchedHome({ always = false }: { always?: boolean } = {}): UseQueryResult<HomeSummary> {
-  const inSight = useIsFocused();
+/** Polls while the screen is focused, if `always` is set, a transfer is expected or a transaction is pending. */
+export function usePolledHome({ always = false }: { always?: boolean } = {}): UseQueryResult<HomeSummary> {
+  const isFocused = useIsFocused();
   return useQuery({
     ...homeQuery,
     refetchInterval: ({ state }) =>
-      inSight &&
+      isFocused &&
       (always || isTransferExpected() || !!state.data?.transactions.some(willSettleSoon)) &&
       pollingInterval(),
   });

@@ -6,20 +6,22 @@ import { BuyAgain } from '../components/Home/BuyAgain';
 import { DeletionWarning } from '../components/Home/DeletionWarning';
 import { DueDecoders } from '../components/Home/DueDecoders';
 import { HomeHeader } from '../components/Home/HomeHeader';
+import { HomePoller } from '../components/Home/HomePoller';
 import { LatestTransactions } from '../components/Home/LatestTransactions';
 import { SavedDecodersLink } from '../components/Home/SavedDecodersLink';
 import { ServiceTiles } from '../components/Home/ServiceTiles';
 import { StaleWarning } from '../components/Home/StaleWarning';
 import { UnfinishedPurchases } from '../components/Home/UnfinishedPurchases';
-import { useWatchedHome } from '../hooks/useHome';
+import { useHome } from '../hooks/useHome';
 import { useOnline } from '../hooks/useOnline';
 
 export function HomeScreen(): ReactNode {
-  const home = useWatchedHome();
+  const home = useHome();
   const ready = useOnline() && home.data !== undefined;
   const deletion = home.data?.profile.deletion;
   return (
     <ScreenFrame header={<HomeHeader home={home.data} />} onRefresh={home.refetch}>
+      <HomePoller />
       <StaleWarning home={home} />
       <DeletionWarning deletion={deletion} />
       <BalanceCard balanceKobo={home.data?.balanceKobo} canFund={ready && !deletion} />
