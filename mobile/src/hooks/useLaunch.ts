@@ -7,10 +7,13 @@ import { quickenPolling } from '../api/polling';
 import { queryClient } from '../api/queryClient';
 import { watchForeground } from '../device/foreground';
 import { watchNetwork } from '../device/network';
+import { updateCurrentDay } from '../stores/currentDay';
 import { useSession } from '../stores/session';
 import { fontFiles } from '../theme/fontFiles';
 import { resumeAccount } from './account';
 import { lockAfterAbsence } from './appLock';
+
+const DAY_CHECK_INTERVAL_MS = 60_000;
 
 function onNetworkChange(connected: boolean): void {
   // "Connected" may still mean no signal, so where there is a request to try, its reply decides.
@@ -21,6 +24,7 @@ function onNetworkChange(connected: boolean): void {
 
 function onForegroundChange(inFront: boolean): void {
   lockAfterAbsence(inFront);
+  updateCurrentDay();
   if (inFront) quickenPolling();
   focusManager.setFocused(inFront);
 }
@@ -33,6 +37,11 @@ export function useLaunch(): boolean {
     onlineManager.setEventListener(() => watchNetwork(onNetworkChange));
     focusManager.setEventListener(() => watchForeground(onForegroundChange));
     void Promise.allSettled([loadAsync(fontFiles), resumeAccount()]).then(() => setLaunched(true));
+  }, []);
+
+  useEffect(() => {
+    const timer = setInterval(updateCurrentDay, DAY_CHECK_INTERVAL_MS);
+    return () => clearInterval(timer);
   }, []);
 
   useEffect(() => {

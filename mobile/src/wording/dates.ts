@@ -19,20 +19,20 @@ export function shortDateText(instant: Instant): string {
   return format(lagosClock(instant), 'd MMM');
 }
 
-/** `Today`, `Yesterday` or `5 Jan 2027`. */
-export function dayText(instant: Instant): string {
-  const daysAgo = daysBetween(lagosDay(instant), lagosDay(Date.now()));
+/** Formats `instant` relative to `today`: `Today`, `Yesterday` or `5 Jan 2027`. */
+export function formatRelativeDate(instant: Instant, today: string = lagosDay(Date.now())): string {
+  const daysAgo = daysBetween(lagosDay(instant), today);
   return ['Tomorrow', 'Today', 'Yesterday'][daysAgo + 1] ?? dateText(instant);
 }
 
 /** `Today, 2:05 PM`. */
-export function momentText(instant: Instant): string {
-  return `${dayText(instant)}, ${timeText(instant)}`;
+export function formatRelativeDateTime(instant: Instant, today?: string): string {
+  return `${formatRelativeDate(instant, today)}, ${timeText(instant)}`;
 }
 
-/** The time for today, and the day for anything older: what fits in a row. */
-export function briefMomentText(instant: Instant): string {
-  return lagosDay(instant) === lagosDay(Date.now()) ? timeText(instant) : shortDateText(instant);
+/** Returns the time if `instant` falls on `today`, otherwise the short date. */
+export function formatTimeOrDate(instant: Instant, today: string): string {
+  return lagosDay(instant) === today ? timeText(instant) : shortDateText(instant);
 }
 
 export function agoText(instant: string, now: number): string {

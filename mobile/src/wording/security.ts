@@ -1,5 +1,5 @@
 import type { CodeRequest } from '@shikena/domain/credentials';
-import { dayText, timeText } from './dates';
+import { formatRelativeDate, timeText } from './dates';
 
 const A_MINUTE_MS = 60_000;
 
@@ -22,5 +22,5 @@ export function lockEndText(lockedUntil: string): string {
 
 /** `2:05 PM tomorrow`. */
 export function capEndText(until: string): string {
-  return `${lockEndText(until)} ${dayText(nextMinute(until)).toLowerCase()}`;
+  return `${lockEndText(until)} ${formatRelativeDate(nextMinute(until)).toLowerCase()}`;
 }

@@ -1,6 +1,6 @@
 import type { TicketFile } from '@shikena/domain/agentFiles';
 import type { ReactNode } from 'react';
-import { momentText } from '../../fromPhone';
+import { formatRelativeDateTime } from '../../fromPhone';
 import { customerName } from '../../wording/people';
 import { TICKET_WORDS } from '../../wording/tickets';
 import { ActionRecord } from '../Common/ActionRecord';
@@ -24,7 +24,7 @@ export function Thread({ ticket }: { ticket: TicketFile }): ReactNode {
             >
               <p className="text-caption text-ink-muted">
                 <bdi>{isOurs ? (ticket.agentNames[id] ?? 'Support') : customerName(ticket.customer)}</bdi> ·{' '}
-                {momentText(createdAt)}
+                {formatRelativeDateTime(createdAt)}
               </p>
               <p
                 className={`rounded-control px-4 py-3 whitespace-pre-wrap ${isOurs ? 'bg-wash-brand' : 'border border-edge bg-wash-muted'}`}

@@ -1,7 +1,7 @@
 import type { QueuedTicket } from '@shikena/domain/agentFiles';
 import { MessageCircle } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { momentText } from '../../fromPhone';
+import { formatRelativeDateTime } from '../../fromPhone';
 import { customerName } from '../../wording/people';
 import { RowLink } from '../Common/RowLink';
 import { WaitTag } from '../Common/WaitTag';
@@ -12,7 +12,7 @@ export function TicketRow({ ticket }: { ticket: QueuedTicket }): ReactNode {
   return (
     <RowLink href={`/tickets/${id}`} icon={MessageCircle} title={subject} details={[customerName(customer), excerpt]}>
       {status === 'open' && <WaitTag since={createdAt} />}
-      <span className="text-caption text-ink-muted">{momentText(createdAt)}</span>
+      <span className="text-caption text-ink-muted">{formatRelativeDateTime(createdAt)}</span>
     </RowLink>
   );
 }

@@ -1,7 +1,7 @@
 import type { LedgerEntry } from '@shikena/domain/agentFiles';
 import { formatNaira } from '@shikena/domain/money';
 import type { ReactNode } from 'react';
-import { momentText } from '../../fromPhone';
+import { formatRelativeDateTime } from '../../fromPhone';
 import { Section } from '../Common/PageFrame';
 
 const KINDS: Record<LedgerEntry['kind'], string> = { funding: 'Funding', purchase: 'Purchase', refund: 'Refund' };
@@ -14,7 +14,7 @@ export function Ledger({ entries }: { entries: LedgerEntry[] }): ReactNode {
         <div key={id} className="flex items-center justify-between gap-3">
           <div>
             <p className="text-strong">{KINDS[kind]}</p>
-            <p className="text-caption text-ink-muted">{momentText(createdAt)}</p>
+            <p className="text-caption text-ink-muted">{formatRelativeDateTime(createdAt)}</p>
           </div>
           <p className={`text-strong tabular-nums ${amountKobo > 0 ? 'text-ink-success' : ''}`}>
             {(amountKobo > 0 ? '+' : '−') + formatNaira(Math.abs(amountKobo))}

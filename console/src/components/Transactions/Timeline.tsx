@@ -1,6 +1,6 @@
 import type { TransactionFile } from '@shikena/domain/agentFiles';
 import type { ReactNode } from 'react';
-import { momentText, type Tone } from '../../fromPhone';
+import { formatRelativeDateTime, type Tone } from '../../fromPhone';
 import { happeningsIn } from '../../wording/transactions';
 import { Section } from '../Common/PageFrame';
 
@@ -22,7 +22,7 @@ export function Timeline({ file }: { file: TransactionFile }): ReactNode {
             <div>
               <p className="text-strong">{title}</p>
               {detail && <p className="whitespace-pre-wrap">{detail}</p>}
-              <p className="text-caption text-ink-muted">{momentText(at)}</p>
+              <p className="text-caption text-ink-muted">{formatRelativeDateTime(at)}</p>
             </div>
           </li>
         ))}

@@ -4,7 +4,7 @@ import { formatNaira } from '@shikena/domain/money';
 import { sumOf, type Receipt } from '@shikena/domain/receipt';
 import { GraduationCap, Phone, Tv, Wallet, Wifi, Zap, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { momentText, recipientText, statusOf } from '../../fromPhone';
+import { formatRelativeDateTime, recipientText, statusOf } from '../../fromPhone';
 import { customerName } from '../../wording/people';
 import { transactionTitle } from '../../wording/transactions';
 import { RowLink } from '../Common/RowLink';
@@ -22,7 +22,7 @@ export function TransactionRow({ receipt, customer }: { receipt: Receipt; custom
   const isOrder = receipt.kind === 'order';
   const lines = [
     [isOrder && recipientText(receipt), receipt.reference],
-    [customer && customerName(customer), momentText(receipt.createdAt)],
+    [customer && customerName(customer), formatRelativeDateTime(receipt.createdAt)],
   ];
   return (
     <RowLink

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { homeQuery } from '../../api/home';
 import { queryClient } from '../../api/queryClient';
 import { useOnline } from '../../hooks/useOnline';
-import { momentText } from '../../wording/dates';
+import { useCurrentDay } from '../../stores/currentDay';
+import { formatRelativeDateTime } from '../../wording/dates';
 import { Callout } from './Callout';
 
 export function OfflineBanner(): ReactNode {
+  const today = useCurrentDay();
   if (useOnline()) return null;
   const updatedAt = queryClient.getQueryState(homeQuery.queryKey)?.dataUpdatedAt;
   return (
@@ -14,7 +16,7 @@ export function OfflineBanner(): ReactNode {
       tone="warning"
       icon={WifiOff}
       title="You are offline"
-      message={updatedAt ? `Last updated: ${momentText(updatedAt)}` : 'Check your data or Wi-Fi.'}
+      message={updatedAt ? `Last updated: ${formatRelativeDateTime(updatedAt, today)}` : 'Check your data or Wi-Fi.'}
     />
   );
 }

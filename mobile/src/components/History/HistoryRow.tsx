@@ -2,8 +2,9 @@ import { lagosDay } from '@shikena/domain/lagosTime';
 import type { Receipt } from '@shikena/domain/receipt';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCurrentDay } from '../../stores/currentDay';
 import { space } from '../../theme/tokens';
-import { dayText, timeText } from '../../wording/dates';
+import { formatRelativeDate, timeText } from '../../wording/dates';
 import { AppText } from '../Common/AppText';
 import { Column } from '../Common/Layout';
 import { TransactionRow } from '../Services/TransactionRow';
@@ -16,15 +17,16 @@ export const HistoryRow = memo(function HistoryRow({
   receipt: Receipt;
   above?: Receipt;
 }): ReactNode {
+  const today = useCurrentDay();
   const startsDay = !above || lagosDay(above.createdAt) !== lagosDay(receipt.createdAt);
   return (
     <Column gap="sm">
       {startsDay && (
         <AppText role="heading" aria-level={2} variant="heading" style={styles.day}>
-          {dayText(receipt.createdAt)}
+          {formatRelativeDate(receipt.createdAt, today)}
         </AppText>
       )}
-      <TransactionRow receipt={receipt} when={timeText} />
+      <TransactionRow receipt={receipt} formatTimestamp={timeText} />
     </Column>
   );
 });

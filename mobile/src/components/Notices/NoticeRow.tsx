@@ -4,8 +4,9 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCurrentDay } from '../../stores/currentDay';
 import { space } from '../../theme/tokens';
-import { momentText } from '../../wording/dates';
+import { formatRelativeDateTime } from '../../wording/dates';
 import { AppText } from '../Common/AppText';
 import { TappableCard } from '../Common/Card';
 import { IconBadge } from '../Common/IconBadge';
@@ -22,6 +23,7 @@ const ICONS: Record<Notice['kind'], LucideIcon> = {
 };
 
 export function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => void }): ReactNode {
+  const today = useCurrentDay();
   return (
     <TappableCard onPress={onPress}>
       <Row style={styles.notice}>
@@ -35,7 +37,7 @@ export function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => 
           </Row>
           <AppText ink="muted">{notice.body}</AppText>
           <AppText variant="caption" ink="muted">
-            {momentText(notice.createdAt)}
+            {formatRelativeDateTime(notice.createdAt, today)}
           </AppText>
         </Column>
       </Row>

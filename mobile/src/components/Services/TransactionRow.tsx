@@ -5,9 +5,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecipientName } from '../../hooks/useContacts';
 import { useOpenReceipt } from '../../hooks/useOpenReceipt';
+import { useCurrentDay } from '../../stores/currentDay';
 import { gradients, space } from '../../theme/tokens';
 import { useLargeText } from '../../theme/useLargeText';
-import { briefMomentText } from '../../wording/dates';
+import { formatTimeOrDate } from '../../wording/dates';
 import { recipientText, transactionTitle } from '../../wording/purchases';
 import { statusOf } from '../../wording/statuses';
 import { AppText } from '../Common/AppText';
@@ -24,11 +25,16 @@ function signOf({ kind, status }: Receipt): '+' | '−' | '' {
   return status === 'refunded' ? '' : '−';
 }
 
-type Props = { receipt: Receipt; when?: (createdAt: string) => string; onPress?: (receipt: Receipt) => void };
+type Props = {
+  receipt: Receipt;
+  formatTimestamp?: (createdAt: string, today: string) => string;
+  onPress?: (receipt: Receipt) => void;
+};
 
 /** Opens its receipt, unless told what else to do. */
-export function TransactionRow({ receipt, when = briefMomentText, onPress }: Props): ReactNode {
+export function TransactionRow({ receipt, formatTimestamp = formatTimeOrDate, onPress }: Props): ReactNode {
   const openReceipt = useOpenReceipt();
+  const today = useCurrentDay();
   const isOrder = receipt.kind === 'order';
   const savedName = useRecipientName(isOrder ? receipt : undefined);
   const party = isOrder ? (savedName ?? recipientText(receipt)) : `By ${receipt.channel}`;
@@ -51,7 +57,7 @@ export function TransactionRow({ receipt, when = briefMomentText, onPress }: Pro
           </Row>
           <Row gap="sm" style={line}>
             <AppText variant="caption" ink="muted" numberOfLines={2} style={stretch}>
-              {[party, when(receipt.createdAt).replace(' ', NO_BREAK)].filter(Boolean).join(' · ')}
+              {[party, formatTimestamp(receipt.createdAt, today).replace(' ', NO_BREAK)].filter(Boolean).join(' · ')}
             </AppText>
             <AppText variant="caption" ink={status.tone}>
               {status.word}

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { Ticket, TicketStatus } from '@shikena/domain/ticket';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCurrentDay } from '../../stores/currentDay';
 import type { Tone } from '../../theme/colours';
 import { space } from '../../theme/tokens';
-import { momentText } from '../../wording/dates';
+import { formatRelativeDateTime } from '../../wording/dates';
 import { AppText } from '../Common/AppText';
 import { TappableCard } from '../Common/Card';
 import { Row } from '../Common/Layout';
@@ -18,6 +19,7 @@ export const TICKET_TAGS: Record<TicketStatus, { label: string; tone: Tone }> = 
 
 export function TicketRow({ ticket: { id, subject, status, latest } }: { ticket: Ticket }): ReactNode {
   const navigation = useNavigation();
+  const today = useCurrentDay();
   return (
     <TappableCard onPress={() => navigation.navigate('Ticket', { id })} style={styles.ticket}>
       <AppText variant="strong" numberOfLines={2}>
@@ -29,7 +31,7 @@ export function TicketRow({ ticket: { id, subject, status, latest } }: { ticket:
       <Row spread wrap gap="sm">
         <Tag {...TICKET_TAGS[status]} />
         <AppText variant="caption" ink="muted">
-          {momentText(latest.createdAt)}
+          {formatRelativeDateTime(latest.createdAt, today)}
         </AppText>
       </Row>
     </TappableCard>
