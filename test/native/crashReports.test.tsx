@@ -34,6 +34,20 @@ async function waitForRequest() {
   return server.requests[0];
 }
 
+async function launchWithSession() {
+  const customer = await launchAsNewCustomer();
+  const { access_token, user } = JSON.parse(keychain.get('shikena.v1.tokens').value);
+  return { ...customer, accessToken: access_token, authUserId: user.id };
+}
+
+function reportMessageWithSecrets({ accessToken, pinDigest, email, pin, phone }) {
+  reportCrash(new Error(`Failed: ${accessToken}, ${pinDigest()} ${email} PIN ${pin}, code 123 456, to ${phone}`));
+}
+
+function reportObjectWithSecrets({ email, password, pin, phone, fullName, accessToken }) {
+  Bugsnag.notify({ email, password, pin, phone, fullName, accessToken });
+}
+
 // Must run first: the Bugsnag client is a singleton and cannot be stopped.
 test('does not start Bugsnag when the key is empty', () => {
   startCrashReports({ ...server.settings, key: '' });
@@ -49,37 +63,48 @@ describe('with a key', () => {
     expect(configureNetInfo.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
   });
 
-  test('reports a render error with the user id as its only user data', async () => {
-    await launchAsNewCustomer();
-    const { user } = JSON.parse(keychain.get('shikena.v1.tokens').value);
+  describe.each([
+    ['a render error', crashHomeScreen],
+    ['an error message with secrets', reportMessageWithSecrets],
+    ['an object with secrets', reportObjectWithSecrets],
+  ])('the report of %s', (_, triggerReport) => {
+    let customer;
+    let request;
 
-    crashHomeScreen();
+    beforeEach(async () => {
+      customer = await launchWithSession();
+      triggerReport(customer);
+      request = await waitForRequest();
+    });
 
-    const request = await waitForRequest();
-    expect(request).toMatchObject({ path: '/notify', apiKey: server.settings.key });
-    expect(request.events[0].user).toEqual({ id: user.id });
-    expect(request.events[0].breadcrumbs).toEqual([]);
+    test('goes to the notify endpoint with the user id and no breadcrumbs', () => {
+      expect(request).toMatchObject({ path: '/notify', apiKey: server.settings.key });
+      expect(request.events[0].user).toEqual({ id: customer.authUserId });
+      expect(request.events[0].breadcrumbs).toEqual([]);
+    });
+
+    test('contains no secret or personal data', () => {
+      const { email, password, phone, fullName, accessToken } = customer;
+      const body = JSON.stringify(request);
+      expect([email, password, phone, fullName, accessToken].filter((secret) => body.includes(secret))).toEqual([]);
+    });
   });
 
   test('redacts secrets in an error message', async () => {
-    const { email, phone, pin, pinDigest } = await launchAsNewCustomer();
-    const { access_token } = JSON.parse(keychain.get('shikena.v1.tokens').value);
-
-    reportCrash(new Error(`Failed: ${access_token}, ${pinDigest()} ${email} PIN ${pin}, code 123 456, to ${phone}`));
+    reportMessageWithSecrets(await launchWithSession());
 
     const { message } = (await waitForRequest()).events[0].exceptions[0];
     expect(message.replaceAll('[REDACTED]', '_')).toBe('Failed: _, _ _ PIN _, code _, to _');
   });
 
-  test('redacts secrets in a reported object', async () => {
-    const { email, password, phone, fullName } = await launchAsNewCustomer();
-    const { access_token } = JSON.parse(keychain.get('shikena.v1.tokens').value);
-    const secrets = { email, password, phone, fullName, access_token };
+  test('recovers from a render error when Bugsnag is reachable', async () => {
+    await launchAsNewCustomer();
 
-    Bugsnag.notify(secrets);
+    crashHomeScreen();
+    await waitForRequest();
+    await tap('Start again');
 
-    const body = JSON.stringify(await waitForRequest());
-    expect(Object.values(secrets).filter((secret) => body.includes(secret))).toEqual([]);
+    expect(await screen.findByText('₦5,000.00')).toBeOnTheScreen();
   });
 
   // Must run last: it closes the shared server.
