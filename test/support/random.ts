@@ -4,7 +4,15 @@ export function randomEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
-/** An MTN number unless another prefix is given. Its fifth digit is never 0, which the vendor fake's special ones have. */
+const issuedPhones = new Set<string>();
+
+/**
+ * Returns a number under `prefix` that this process has not returned before: the server refuses a repeated recipient
+ * with `repeat_purchase`. The fifth digit is never 0, which is reserved for the vendor fake's special numbers.
+ */
 export function randomPhone(prefix: string = '0803'): string {
-  return `${prefix}${randomInt(1_000_000, 10_000_000)}`;
+  const phone = `${prefix}${randomInt(1_000_000, 10_000_000)}`;
+  if (issuedPhones.has(phone)) return randomPhone(prefix);
+  issuedPhones.add(phone);
+  return phone;
 }
