@@ -84,17 +84,9 @@ export async function startStack(options: StackOptions): Promise<Stack> {
       scheduleSecret: secrets.SCHEDULE_SECRET,
     };
     started.push(announceStack(addresses));
-    await functionsListening(addresses);
+    await waitUntilReady(addresses);
     if (options.functionSettings?.VENDOR_URL !== '') await syncCatalogue(addresses);
-    return {
-      ...addresses,
-      stop,
-      async restart() {
-        await supabase.restart();
-        await functionsListening(addresses);
-        await warmUpDataApi(addresses);
-      },
-    };
+    return { ...addresses, stop, restart: () => supabase.restart().then(() => waitUntilReady(addresses)) };
   } catch (error) {
     await stop();
     throw error;
@@ -105,15 +97,13 @@ function seenFrom(host: string, settings: Record<string, string>): Record<string
   return Object.fromEntries(Object.entries(settings).map(([name, value]) => [name, value.replace('127.0.0.1', host)]));
 }
 
-/** `supabase start` can return early. Until the functions listen, their gateway answers 5xx in place of this 404. */
-async function functionsListening({ url }: StackAddresses): Promise<void> {
+async function waitUntilReady({ url, publishableKey }: StackAddresses): Promise<void> {
+  // `supabase start` can return early. Until the functions listen, their gateway answers 5xx in place of this 404.
   const answersNotFound = async (): Promise<boolean> =>
     (await fetch(`${url}/functions/v1/no-such-function`, { method: 'HEAD' })).status === 404;
   await waitUntil('the functions listen', answersNotFound, FUNCTIONS_START_MS);
-}
 
-/** The emulator runs GRANTs on its first data request. Concurrent first requests fail with SQLSTATE XX000. */
-async function warmUpDataApi({ url, publishableKey }: StackAddresses): Promise<void> {
+  // The emulator runs GRANTs on its first data request. Concurrent first requests fail with SQLSTATE XX000.
   const response = await fetch(`${url}/rest/v1/products?limit=1`, { headers: { apikey: publishableKey } });
   await response.text();
 }
