@@ -3,6 +3,7 @@ import { meterNumber, profileCode } from '../fakes/vendor/specialNumbers.ts';
 import { requeryAfter } from '../support/orders.ts';
 import { sql } from '../support/sql.ts';
 import { button, choice, enterPin, field, openAsNewCustomer, shown, storedText } from './support/app.ts';
+import { openElectricity, verifyNumber } from './support/bills.ts';
 import { inspect, inspectAt } from './support/inspect.ts';
 import { breakServer, dropRequests, WHOLE_SERVER } from './support/signal.ts';
 
@@ -12,18 +13,6 @@ test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 const clipboardOf = (page) => page.evaluate(() => navigator.clipboard.readText());
 const orderOf = async ({ id }) => (await sql('select * from orders where user_id = $1', [id]))[0];
-
-async function openElectricity(page) {
-  await button(page, 'Electricity').click();
-  await button(page, 'Distribution company: Choose').click();
-  await expect(page.getByRole('dialog').getByRole('button', { name: /Electric/ })).toHaveCount(12);
-  await button(page, /^Ikeja/).click();
-}
-
-async function verify(page, label, number) {
-  await field(page, label).fill(number);
-  await button(page, 'Verify').click();
-}
 
 async function payAmount(page, customer, amount) {
   await field(page, 'Amount').fill(amount);
@@ -35,12 +24,12 @@ test('Electricity token @a11y', async ({ page }) => {
   const customer = await openAsNewCustomer(page);
   await openElectricity(page);
   await expect(choice(page, 'Prepaid')).toBeChecked();
-  await verify(page, 'Meter number', meterNumber('unknown'));
+  await verifyNumber(page, 'Meter number', meterNumber('unknown'));
   await inspectAt(page, 'Could not verify number', 'electricity-unknown');
   await expect(button(page, 'Continue')).toBeHidden();
 
   const meter = `0${meterNumber('leadingZero').slice(1)}`;
-  await verify(page, 'Meter number', meter.replace(/(\d{4})/g, '$1-'));
+  await verifyNumber(page, 'Meter number', meter.replace(/(\d{4})/g, '$1-'));
   await inspectAt(page, 'Address', 'electricity');
   await payAmount(page, customer, '2,000');
 
@@ -55,7 +44,7 @@ test('Electricity token @a11y', async ({ page }) => {
 test("a meter's own minimum holds, and a postpaid bill has no token", async ({ page }) => {
   const customer = await openAsNewCustomer(page);
   await openElectricity(page);
-  await verify(page, 'Meter number', meterNumber('higherMinimum'));
+  await verifyNumber(page, 'Meter number', meterNumber('higherMinimum'));
   await choice(page, '₦2,000').click();
   await expect(shown(page, 'The minimum is ₦5,000.')).toBeVisible();
 
@@ -71,7 +60,7 @@ test('a prepaid order is pending until its token comes, and further tokens show 
 }) => {
   const customer = await openAsNewCustomer(page);
   await openElectricity(page);
-  await verify(page, 'Meter number', meterNumber('lateToken'));
+  await verifyNumber(page, 'Meter number', meterNumber('lateToken'));
   await payAmount(page, customer, '1000');
   await expect(shown(page, /^Waiting for Ikeja/)).toBeVisible();
   await requeryAfter(await orderOf(customer), '2 minutes');
@@ -79,7 +68,7 @@ test('a prepaid order is pending until its token comes, and further tokens show 
   await button(page, 'Done').click();
 
   await openElectricity(page);
-  await verify(page, 'Meter number', meterNumber('extraTokens'));
+  await verifyNumber(page, 'Meter number', meterNumber('extraTokens'));
   await payAmount(page, customer, '1000');
   await expect(button(page, /^Copy .*token/)).toHaveText(['Copy token', /bonus|key/, /bonus|key/, /bonus|key/]);
   await inspect(page, 'electricity-tokens');
@@ -122,10 +111,10 @@ test('JAMB verifies a profile code with letters, and says where every PIN goes @
   await button(page, 'Exam PINs').click();
   await choice(page, 'JAMB').click();
   await choice(page, /UTME/).click();
-  await verify(page, 'Profile code', profileCode('unknown'));
+  await verifyNumber(page, 'Profile code', profileCode('unknown'));
   await expect(shown(page, 'Could not verify number')).toBeVisible();
   const code = `ab${profileCode().slice(2)}`;
-  await verify(page, 'Profile code', ` ${code} `);
+  await verifyNumber(page, 'Profile code', ` ${code} `);
   await inspectAt(page, 'Number verified', 'exam-jamb');
   await expect(shown(page, 'Every PIN goes to this profile')).toBeVisible();
 
