@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { button, draftAirtime, field, openAsNewCustomer, shown } from './support/app.ts';
+import { draftAirtime, openAsNewCustomer, openTab, shown } from './support/app.ts';
+import { openElectricity, verifyNumber } from './support/bills.ts';
 import { inspect } from './support/inspect.ts';
 
 test.use({ viewport: { width: 320, height: 740 } });
@@ -19,13 +20,17 @@ test('a phone number stays on the line of its label at 320 px @a11y', async ({ p
 
 test('a long address starts on the line of its label at 320 px @a11y', async ({ page }) => {
   await openAsNewCustomer(page);
-  await button(page, 'Electricity').click();
-  await button(page, /^Distribution company/).click();
-  await shown(page, 'Ikeja Electricity').click();
-  await field(page, 'Meter number').fill('04500009900');
-  await button(page, 'Verify').click();
+  await openElectricity(page);
+  await verifyNumber(page, 'Meter number', '04500009900');
   await expect(shown(page, 'Number verified')).toBeVisible();
   await inspect(page, 'electricity-320');
 
   expect(await getTopOffset(page, '17 Example Road, Sample Town')).toBe(await getTopOffset(page, 'Address'));
+});
+
+test('an email that overflows starts directly below its label', async ({ page }) => {
+  const { email } = await openAsNewCustomer(page);
+  await openTab(page, 'Profile');
+
+  await expect(page.getByRole('listitem').filter({ hasText: email })).toHaveCSS('row-gap', '0px');
 });

@@ -9,7 +9,7 @@ type Props = ViewProps & {
 };
 
 export function Column({ gap = 'md', fill, centred, style, ...rest }: Props & { centred?: boolean }): ReactNode {
-  return <View {...rest} style={[{ gap: space[gap] }, fill && styles.fill, centred && styles.centred, style]} />;
+  return <View {...rest} style={[gapStyles[gap], fill && styles.fill, centred && styles.centred, style]} />;
 }
 
 export function Row({ wrap, spread, style, ...rest }: Props & { wrap?: boolean; spread?: boolean }): ReactNode {
@@ -20,6 +20,9 @@ export function Row({ wrap, spread, style, ...rest }: Props & { wrap?: boolean; 
 export function Middle(props: Props): ReactNode {
   return <Column centred {...props} style={styles.middle} />;
 }
+
+// Not inline styles: on the web, an inline `gap` overrides a caller's `rowGap`, which wins on the phone.
+const gapStyles = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
