@@ -8,6 +8,7 @@ import { Announcer } from './components/Common/Announcer';
 import { Awaiting } from './components/Common/Awaiting';
 import { Doorway } from './components/Common/Doorway';
 import { Shell } from './components/Navigation/Shell';
+import { useNow } from './fromPhone';
 import { AttentionPage } from './pages/AttentionPage';
 import { LookupPage } from './pages/LookupPage';
 import { QueuePage } from './pages/QueuePage';
@@ -15,7 +16,11 @@ import { SignInPage } from './pages/SignInPage';
 import { TicketPage } from './pages/TicketPage';
 import { TransactionPage } from './pages/TransactionPage';
 
+const RERENDER_INTERVAL_MS = 60_000;
+
 export function App(): ReactNode {
+  // Updates relative dates such as "Today". A refetch that returns equal data does not re-render.
+  useNow(RERENDER_INTERVAL_MS);
   const access = useQuery(accessQuery);
   if (!access.data) {
     return (

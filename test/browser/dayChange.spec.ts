@@ -1,5 +1,8 @@
 import { expect, test } from '@playwright/test';
+import { newCustomer } from '../support/customer.ts';
+import { buySample } from '../support/purchases.ts';
 import { openAsNewCustomer, openTab, setInFront, shown } from './support/app.ts';
+import { openConsole, region } from './support/console.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -29,4 +32,15 @@ test('the time on a mounted Home row becomes a date', async ({ page }) => {
   await resumeNextDay(page);
 
   await expect(shown(page, /^By card · \d+\s[A-Z][a-z]{2}$/)).toBeVisible();
+});
+
+test('"Today" on an open console page becomes "Yesterday" @console', async ({ page }) => {
+  const order = await buySample(await newCustomer({ balanceKobo: 1_000_00 }), 'airtime');
+  await page.clock.install();
+  await openConsole(page, `/lookup/${order.id}`);
+  await expect(region(page, 'Timeline')).toContainText('Today');
+
+  await page.clock.fastForward(DAY_MS);
+
+  await expect(region(page, 'Timeline')).toContainText('Yesterday');
 });

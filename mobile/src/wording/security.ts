@@ -21,6 +21,6 @@ export function lockEndText(lockedUntil: string): string {
 }
 
 /** `2:05 PM tomorrow`. */
-export function capEndText(until: string): string {
-  return `${lockEndText(until)} ${formatRelativeDate(nextMinute(until)).toLowerCase()}`;
+export function formatCapEnd(until: string, today: string): string {
+  return `${lockEndText(until)} ${formatRelativeDate(nextMinute(until), today).toLowerCase()}`;
 }
