@@ -2,11 +2,13 @@ import path from 'node:path';
 import { runTool } from './runTool.ts';
 import { SetupProblem } from './setupProblem.ts';
 
-export type AppPlatform = 'android' | 'ios' | 'web';
+type AppPlatform = 'android' | 'ios' | 'web';
 
-export type BundleOptions = {
+type BundleOptions = {
   /** Gives the web bundle a sample address book in place of none. Never for a release. */
   sampleContacts?: boolean;
+  /** EXPO_PUBLIC_ variables that override those in `process.env`. */
+  settings?: Record<string, string>;
 };
 
 // Expo has no flag for another Metro config, and mobile/ must not know of this one.
@@ -20,8 +22,8 @@ const STAY_ON_THIS_MACHINE = {
 };
 
 /** The one place that runs Expo. The app takes its EXPO_PUBLIC_ settings from this process's environment. */
-export function runExpo(args: string[], { sampleContacts }: BundleOptions = {}): Promise<number> {
-  const env = { ...STAY_ON_THIS_MACHINE, ...(sampleContacts && WITH_SAMPLE_CONTACTS) };
+export function runExpo(args: string[], { sampleContacts, settings }: BundleOptions = {}): Promise<number> {
+  const env = { ...STAY_ON_THIS_MACHINE, ...(sampleContacts && WITH_SAMPLE_CONTACTS), ...settings };
   return runTool('expo', args, { cwd: 'mobile', env });
 }
 
