@@ -21,7 +21,7 @@ export type PushCommands = {
   breakFor(userId: string, fault: WireFault): void;
 };
 
-export type PushRecorder = LoopbackServer & { settings: { PUSH_URL: string; PUSH_KEY: string } };
+type PushRecorder = LoopbackServer & { settings: { PUSH_URL: string; PUSH_KEY: string } };
 
 type Options = { port?: number; onMessage?: (message: PushMessage) => void };
 

@@ -1,6 +1,6 @@
 import { execa } from 'execa';
 
-export type ToolOptions = { cwd?: string; env?: Record<string, string> };
+type ToolOptions = { cwd?: string; env?: Record<string, string> };
 
 /** Runs an installed tool on this terminal, ends it if this process ends, and returns its exit code. */
 export async function runTool(tool: string, args: string[], options: ToolOptions = {}): Promise<number> {

@@ -17,7 +17,7 @@ export type SupabaseAddresses = {
   mailbox: string;
 };
 
-export type LocalSupabase = { addresses: SupabaseAddresses; restart: () => Promise<void>; stop: () => Promise<void> };
+type LocalSupabase = { addresses: SupabaseAddresses; restart: () => Promise<void>; stop: () => Promise<void> };
 
 const statusSchema = z.object({
   API_URL: z.string(),

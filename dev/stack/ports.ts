@@ -18,7 +18,7 @@ const TEST_STACKS = [
 ] as const;
 export type StackName = 'dev' | (typeof TEST_STACKS)[number];
 
-export type StackPorts = Record<
+type StackPorts = Record<
   'api' | 'database' | 'shadowDatabase' | 'mail' | 'inspector' | 'vendor' | 'gateway' | 'app' | 'console' | 'push',
   number
 >;

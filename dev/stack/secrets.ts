@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-export type StackSecrets = { PIN_SECRET: string; SCHEDULE_SECRET: string };
+type StackSecrets = { PIN_SECRET: string; SCHEDULE_SECRET: string };
 
 /** Made once and kept beside the data, since a stored PIN is useless under another secret. */
 export async function secretsIn(folder: string): Promise<StackSecrets> {

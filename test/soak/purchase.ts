@@ -6,13 +6,13 @@ import { ask, PHONE_DEADLINE_MS, throughAnyOutage, type Word } from './phoneCall
 type OrderWord = Word<ReceiptReply<OrderReceipt>>;
 
 /** `orderKnown`: an earlier reply had already named the order when this request left. */
-export type Heard = OrderWord & { orderKnown: boolean };
+type ObservedReply = OrderWord & { orderKnown: boolean };
 
 /** One idempotency key, and all that the phone was ever told about it. */
 export class Purchase {
   readonly customer: Customer;
   readonly request: OrderRequest;
-  readonly heard: Heard[] = [];
+  readonly heard: ObservedReply[] = [];
   lostReplies = 0;
 
   constructor(customer: Customer, request: OrderRequest) {

@@ -4,7 +4,7 @@ import { newCustomer, type Customer, type CustomerOptions } from './customer.ts'
 import { sessionIdOf } from './session.ts';
 import { sql } from './sql.ts';
 
-export type AttentionItem = { kind: string; userId: string | null; details: Record<string, unknown> };
+type AttentionItem = { kind: string; userId: string | null; details: Record<string, unknown> };
 
 export async function newAgent(options: CustomerOptions = {}): Promise<Customer> {
   const agent = await newCustomer({ fullName: 'Ngozi Eze', ...options });

@@ -50,7 +50,7 @@ export const SAMPLE_PURCHASES: Record<Category, () => Sample> = {
 export const VERIFIED_CATEGORIES: Category[] = ['tv', 'electricity', 'exam'];
 
 /** A purchase as it stands when Confirm opens: verified, priced, and with its key made. */
-export type ReadyPurchase = Sample & {
+type ReadyPurchase = Sample & {
   key: string;
   /** Sends the same request each time, but for what is overridden. */
   send(overrides?: Partial<OrderRequest>): Promise<OrderReply>;

@@ -4,7 +4,7 @@ import { takeTurn } from './transactions.ts';
 /** Long enough to wait for another file's turn, and then to start. */
 export const SECOND_STACK_TIMEOUT_MS = 300_000;
 
-export type SecondStack = Pick<Stack, 'restart' | 'stop'> & {
+type SecondStack = Pick<Stack, 'restart' | 'stop'> & {
   /** Starts again on the same database, with other settings for the functions. */
   restartWith(functionSettings: Record<string, string>): Promise<void>;
 };

@@ -9,7 +9,7 @@ import { requeryAfter } from './orders.ts';
 import { buySample } from './purchases.ts';
 import { gateway } from './stack.ts';
 
-export type StrayTransfer = { reference: string; accountNumber: string; amountKobo: number };
+type StrayTransfer = { reference: string; accountNumber: string; amountKobo: number };
 
 /** An order that the vendor has left pending for over 30 minutes. */
 export async function flaggedOrder(customer: Customer, category: Category = 'airtime'): Promise<OrderReceipt> {

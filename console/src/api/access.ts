@@ -9,7 +9,7 @@ import { supabase, TOKENS_KEY } from './client';
 const TOO_MANY_REQUESTS = 429;
 
 /** Who is signed in, or why nobody is. It decides only what is drawn: the server checks every request. */
-export type Access = { email?: string; turnedAway?: string };
+type Access = { email?: string; turnedAway?: string };
 
 export const accessQuery = queryOptions({
   queryKey: ['access'],

@@ -5,7 +5,7 @@ import { purchaseTitle, statusOf, type Tone } from '../fromPhone';
 import { ATTENTION_WORDS } from './attention';
 import { deedText } from './people';
 
-export type Happening = { at: string; title: string; detail?: string; tone: Tone };
+type TimelineEvent = { at: string; title: string; detail?: string; tone: Tone };
 
 export function transactionTitle(receipt: Receipt): string {
   return receipt.kind === 'order' ? purchaseTitle(receipt) : `Funding by ${receipt.channel}`;
@@ -18,25 +18,30 @@ export function checkText({ vendorSays, status }: VendorCheck): string {
   return vendorSays === 'accepted' ? 'The vendor is still working on it.' : 'The vendor has no record of this order.';
 }
 
-function startOf({ kind, createdAt }: Receipt): Happening {
+function startOf({ kind, createdAt }: Receipt): TimelineEvent {
   return { at: createdAt, title: kind === 'order' ? 'Paid from the wallet' : 'Started', tone: 'muted' };
 }
 
-function troubleOf({ kind, createdAt, closing }: AttentionItem): Happening[] {
-  const raised: Happening = { at: createdAt, title: 'Flagged', detail: ATTENTION_WORDS[kind].title, tone: 'warning' };
+function troubleOf({ kind, createdAt, closing }: AttentionItem): TimelineEvent[] {
+  const raised: TimelineEvent = {
+    at: createdAt,
+    title: 'Flagged',
+    detail: ATTENTION_WORDS[kind].title,
+    tone: 'warning',
+  };
   return closing
     ? [raised, { at: closing.at, title: deedText(closing), detail: closing.note, tone: 'muted' }]
     : [raised];
 }
 
-function endOf(receipt: Receipt, refund?: AgentAction): Happening[] {
+function endOf(receipt: Receipt, refund?: AgentAction): TimelineEvent[] {
   if (!receipt.settledAt) return [];
   const { word, tone } = statusOf(receipt);
   const failure = receipt.kind === 'order' ? receipt.failure : undefined;
   return [{ at: receipt.settledAt, title: refund ? deedText(refund) : word, detail: refund?.note ?? failure, tone }];
 }
 
-export function happeningsIn({ transaction, attention, refund }: TransactionFile): Happening[] {
+export function happeningsIn({ transaction, attention, refund }: TransactionFile): TimelineEvent[] {
   return [startOf(transaction), ...endOf(transaction, refund), ...attention.flatMap(troubleOf)].sort(
     (first, second) => Date.parse(first.at) - Date.parse(second.at),
   );

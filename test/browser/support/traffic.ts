@@ -3,7 +3,7 @@ import { waitUntil } from '../../../dev/waitUntil.ts';
 import { WHOLE_SERVER } from './signal.ts';
 
 /** A request to Supabase, such as `rpc/home`. `bytes` is both bodies, uncompressed. Times are since the epoch. */
-export type Exchange = { path: string; bytes: number; startedAt: number; endedAt: number };
+type Exchange = { path: string; bytes: number; startedAt: number; endedAt: number };
 
 const QUIET_MS = 1_000;
 

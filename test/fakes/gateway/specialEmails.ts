@@ -1,6 +1,6 @@
 import type { TransferAccount } from '@shikena/domain/funding';
 
-export type SpecialEmail = { pattern: string; meaning: string; account: TransferAccount['status'] };
+type SpecialEmail = { pattern: string; meaning: string; account: TransferAccount['status'] };
 
 export const ISSUING_SECONDS = 15;
 

@@ -14,7 +14,7 @@ import { respondTo } from './replies.ts';
 import { openVendorState, type VendorState } from './state.ts';
 import { lookUpNumber } from './verification.ts';
 
-export type VendorFakeOptions = { port?: number; stateFile?: string };
+type VendorFakeOptions = { port?: number; stateFile?: string };
 export type VendorFake = LoopbackServer & { settings: { VENDOR_URL: string; VENDOR_KEY: string } };
 
 const VENDOR_KEY = 'vendor-fake-key';

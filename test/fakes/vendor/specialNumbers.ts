@@ -1,6 +1,6 @@
 import { randomDigits } from '../randomDigits.ts';
 
-export type SpecialNumber = { number: string; meaning: string };
+type SpecialNumber = { number: string; meaning: string };
 
 export const FAILING_PHONE = '08030000001';
 export const PENDING_THEN_SUCCESS_PHONE = '08030000002';
@@ -52,7 +52,7 @@ const PROFILE_CASES = {
 
 export type DecoderCase = keyof typeof DECODER_CASES;
 export type MeterCase = keyof typeof METER_CASES;
-export type ProfileCase = keyof typeof PROFILE_CASES;
+type ProfileCase = keyof typeof PROFILE_CASES;
 
 export function decoderNumber(name: DecoderCase = 'active'): string {
   return randomDigits(7) + DECODER_CASES[name].ending;

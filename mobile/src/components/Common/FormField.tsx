@@ -7,7 +7,7 @@ import { usePrivateScreen } from '../../hooks/usePrivateScreen';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 
-export type FormFieldProps<Typed extends FieldValues, Parsed> = FieldProps & {
+type FormFieldProps<Typed extends FieldValues, Parsed> = FieldProps & {
   control: Control<Typed, unknown, Parsed>;
   name: FieldPath<Typed>;
 };

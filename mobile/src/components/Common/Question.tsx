@@ -5,9 +5,16 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Submit } from './Submit';
 
-export type Opener = (ask: () => void) => ReactNode;
+type RenderTrigger = (ask: () => void) => ReactNode;
 
-type Props = { opener: Opener; title: string; message: string; yes: string; no: string; act: () => Promise<void> };
+type Props = {
+  opener: RenderTrigger;
+  title: string;
+  message: string;
+  yes: string;
+  no: string;
+  act: () => Promise<void>;
+};
 
 /** A control whose action is asked about first. The sheet stays open until that action has worked. */
 export function Question({ opener, title, message, yes, no, act }: Props): ReactNode {

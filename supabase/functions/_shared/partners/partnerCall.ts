@@ -2,7 +2,7 @@ import process from 'node:process';
 import type { z } from 'zod/v3';
 
 export type PartnerConnection = { url: string; key: string; timeoutMs: number };
-export type PartnerReply = { status: number; json: unknown };
+type PartnerReply = { status: number; json: unknown };
 
 /** Its message is ours alone and never quotes the partner, so it is safe to log. */
 export class PartnerFault extends Error {}
